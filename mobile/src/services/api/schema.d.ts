@@ -1,0 +1,626 @@
+export interface paths {
+    "/auth/login": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Log In */
+        post: operations["log_in"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/auth/logout": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Log Out */
+        post: operations["log_out"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/me/authorities": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get Authorities */
+        get: operations["get_authorities"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/health": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /**
+         * Check Health
+         * @description Succeeds when the server can reach its database.
+         */
+        get: operations["check_health"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/pre-trip-notices": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Create Pre Trip Notice */
+        post: operations["create_pre_trip_notice"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/reference": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get Reference */
+        get: operations["get_reference"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+}
+export type webhooks = Record<string, never>;
+export interface components {
+    schemas: {
+        /** AssociationReply */
+        AssociationReply: {
+            /**
+             * Fisherlicenceid
+             * Format: uuid
+             */
+            fisherLicenceId: string;
+            /**
+             * Primarylicenceid
+             * Format: uuid
+             */
+            primaryLicenceId: string;
+            /**
+             * Startsat
+             * Format: date-time
+             */
+            startsAt: string;
+        };
+        /** AuthoritiesReply */
+        AuthoritiesReply: {
+            /** Eligible */
+            eligible: boolean;
+            ineligibilityCause: components["schemas"]["IneligibilityCause"] | null;
+            /** Licences */
+            licences: components["schemas"]["LicenceReply"][];
+            association: components["schemas"]["AssociationReply"] | null;
+            /** Vessels */
+            vessels: components["schemas"]["VesselReply"][];
+        };
+        /**
+         * EffortUnit
+         * @enum {string}
+         */
+        EffortUnit: "net_hours" | "hooks" | "pots" | "shots" | "diver_hours";
+        /** ErrorReply */
+        ErrorReply: {
+            /** Code */
+            code: string;
+            /** Message */
+            message: string;
+            /** Fielderrors */
+            fieldErrors: {
+                [key: string]: string;
+            };
+        };
+        /** FisheryRow */
+        FisheryRow: {
+            /** Code */
+            code: string;
+            /** Name */
+            name: string;
+            /** Manualreportintervalminutes */
+            manualReportIntervalMinutes: number;
+        };
+        /**
+         * Flag
+         * @enum {string}
+         */
+        Flag: "received_late" | "clock_skew" | "insufficient_lead_time" | "landing_place_mismatch" | "no_prior_notice" | "prior_weight_mismatch" | "over_quota" | "no_allocation" | "correction" | "overlapping_operation" | "licence_lapsed" | "tracker_reporting" | "unreported_quota_species" | "unknown_receiver";
+        /**
+         * IneligibilityCause
+         * @enum {string}
+         */
+        IneligibilityCause: "no_fisher_licence" | "fisher_licence_suspended" | "fisher_licence_expired" | "no_primary_licence" | "primary_licence_suspended" | "primary_licence_expired";
+        /** LandingPlaceRow */
+        LandingPlaceRow: {
+            /** Name */
+            name: string;
+            /** Lat */
+            lat: number;
+            /** Lon */
+            lon: number;
+        };
+        /** LicenceReply */
+        LicenceReply: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /** Number */
+            number: string;
+            type: components["schemas"]["LicenceType"];
+            /**
+             * Holderuserid
+             * Format: uuid
+             */
+            holderUserId: string;
+            /** Holdername */
+            holderName: string;
+            status: components["schemas"]["LicenceStatus"];
+            /**
+             * Expiry
+             * Format: date
+             */
+            expiry: string;
+            /** Symbols */
+            symbols: string[];
+            /** Primaryvesselid */
+            primaryVesselId: string | null;
+        };
+        /**
+         * LicenceStatus
+         * @enum {string}
+         */
+        LicenceStatus: "active" | "suspended" | "expired";
+        /**
+         * LicenceType
+         * @enum {string}
+         */
+        LicenceType: "fisher" | "primary";
+        /** LoginBody */
+        LoginBody: {
+            /**
+             * Email
+             * Format: email
+             */
+            email: string;
+            /** Password */
+            password: string;
+        };
+        /** LoginReply */
+        LoginReply: {
+            /** Eligible */
+            eligible: boolean;
+            ineligibilityCause: components["schemas"]["IneligibilityCause"] | null;
+            /** Licences */
+            licences: components["schemas"]["LicenceReply"][];
+            association: components["schemas"]["AssociationReply"] | null;
+            /** Vessels */
+            vessels: components["schemas"]["VesselReply"][];
+            /** Token */
+            token: string;
+            user: components["schemas"]["UserReply"];
+        };
+        /** PreTripNoticeBody */
+        PreTripNoticeBody: {
+            /**
+             * Id
+             * Format: uuid
+             * @description Generated on the phone. Sending it again is a replay.
+             */
+            id: string;
+            /**
+             * Submittedat
+             * Format: date-time
+             */
+            submittedAt: string;
+            /**
+             * Vesselid
+             * Format: uuid
+             */
+            vesselId: string;
+            /** Symbol */
+            symbol: string;
+            /**
+             * Departat
+             * Format: date-time
+             */
+            departAt: string;
+            /** Landingplace */
+            landingPlace: string;
+            /**
+             * Crew
+             * @description People on board, the skipper included.
+             */
+            crew: number;
+            /**
+             * Transhipping
+             * @default false
+             */
+            transhipping: boolean;
+            /**
+             * Filleting
+             * @default false
+             */
+            filleting: boolean;
+            /** Expectedlandat */
+            expectedLandAt?: string | null;
+        };
+        /** QuotaCategoryRow */
+        QuotaCategoryRow: {
+            /** Code */
+            code: string;
+            /** Name */
+            name: string;
+            /** Fisheries */
+            fisheries: string[];
+            /** Seasonstart */
+            seasonStart: string;
+        };
+        /** Receipt */
+        Receipt: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /** Receiptno */
+            receiptNo: string;
+            /**
+             * Receivedat
+             * Format: date-time
+             */
+            receivedAt: string;
+            state: components["schemas"]["SubmissionState"];
+            /** Flags */
+            flags: components["schemas"]["Flag"][];
+        };
+        /** ReferenceReply */
+        ReferenceReply: {
+            /** Fisheries */
+            fisheries: components["schemas"]["FisheryRow"][];
+            /** Symbols */
+            symbols: components["schemas"]["SymbolRow"][];
+            /** Quotacategories */
+            quotaCategories: components["schemas"]["QuotaCategoryRow"][];
+            /** Species */
+            species: components["schemas"]["SpeciesRow"][];
+            /** Landingplaces */
+            landingPlaces: components["schemas"]["LandingPlaceRow"][];
+            /** Tepspecies */
+            tepSpecies: components["schemas"]["TepSpeciesRow"][];
+            /** Contactphone */
+            contactPhone: string;
+        };
+        /**
+         * Role
+         * @enum {string}
+         */
+        Role: "fisher" | "officer";
+        /** SpeciesRow */
+        SpeciesRow: {
+            /** Caabcode */
+            caabCode: string;
+            /** Commonname */
+            commonName: string;
+            /** Scientificname */
+            scientificName: string;
+            /** Fisheries */
+            fisheries: string[];
+            /** Quotacategory */
+            quotaCategory: string | null;
+        };
+        /**
+         * SubmissionState
+         * @enum {string}
+         */
+        SubmissionState: "received" | "acknowledged" | "queried";
+        /** SymbolRow */
+        SymbolRow: {
+            /** Symbol */
+            symbol: string;
+            /** Name */
+            name: string;
+            /** Fishery */
+            fishery: string | null;
+            /** Supported */
+            supported: boolean;
+            /** Gear */
+            gear: string[];
+            effortUnit: components["schemas"]["EffortUnit"] | null;
+        };
+        /** TepSpeciesRow */
+        TepSpeciesRow: {
+            /** Caabcode */
+            caabCode: string;
+            /** Commonname */
+            commonName: string;
+            /** Scientificname */
+            scientificName: string;
+            /** Group */
+            group: string;
+            /** Epbcthreatstatus */
+            epbcThreatStatus: string | null;
+            /** Ncastatus */
+            ncaStatus: string | null;
+            /** Otherprotection */
+            otherProtection: string | null;
+            /** Features */
+            features: string[];
+            /** Handlinginstructions */
+            handlingInstructions: string;
+        };
+        /** UserReply */
+        UserReply: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            role: components["schemas"]["Role"];
+            /** Email */
+            email: string;
+            /** Displayname */
+            displayName: string;
+            /** Fisherlicenceid */
+            fisherLicenceId: string | null;
+        };
+        /** VesselReply */
+        VesselReply: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /** Name */
+            name: string;
+            /** Mark */
+            mark: string;
+            /** Isprimary */
+            isPrimary: boolean;
+            /** Trackerid */
+            trackerId: string | null;
+        };
+    };
+    responses: never;
+    parameters: never;
+    requestBodies: never;
+    headers: never;
+    pathItems: never;
+}
+export type $defs = Record<string, never>;
+export interface operations {
+    log_in: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["LoginBody"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["LoginReply"];
+                };
+            };
+            /** @description A refusal, with its reason */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorReply"];
+                };
+            };
+        };
+    };
+    log_out: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description A refusal, with its reason */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorReply"];
+                };
+            };
+        };
+    };
+    get_authorities: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["AuthoritiesReply"];
+                };
+            };
+            /** @description A refusal, with its reason */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorReply"];
+                };
+            };
+        };
+    };
+    check_health: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        [key: string]: string;
+                    };
+                };
+            };
+            /** @description A refusal, with its reason */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorReply"];
+                };
+            };
+        };
+    };
+    create_pre_trip_notice: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["PreTripNoticeBody"];
+            };
+        };
+        responses: {
+            /** @description A replay: the original receipt */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Receipt"];
+                };
+            };
+            /** @description Successful Response */
+            201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Receipt"];
+                };
+            };
+            /** @description A refusal, with its reason */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorReply"];
+                };
+            };
+        };
+    };
+    get_reference: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ReferenceReply"];
+                };
+            };
+            /** @description A refusal, with its reason */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorReply"];
+                };
+            };
+        };
+    };
+}

@@ -1,0 +1,45 @@
+"""The API application. Serve it with `uvicorn landfall.main:create_app --factory`."""
+
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+
+from fastapi import FastAPI
+from fastapi.middleware.gzip import GZipMiddleware
+from fastapi.routing import APIRoute
+
+from landfall.config import Settings
+from landfall.database import create_database_engine, create_session_factory
+from landfall.routes import list_routers
+from landfall.routes.error_handlers import add_error_handlers
+from landfall.routes.middleware import ReplyHeadersMiddleware
+from landfall.schemas.base import ErrorReply
+
+
+@asynccontextmanager
+async def manage_resources(app: FastAPI) -> AsyncIterator[None]:
+    settings = Settings()
+    engine = create_database_engine(settings.database_url, settings.database_pool_size)
+    app.state.settings = settings
+    app.state.session_factory = create_session_factory(engine)
+    yield
+    await engine.dispose()
+
+
+def get_operation_id(route: APIRoute) -> str:
+    return route.name
+
+
+def create_app() -> FastAPI:
+    app = FastAPI(
+        title="Landfall API",
+        version="1.0.0",
+        lifespan=manage_resources,
+        generate_unique_id_function=get_operation_id,
+        responses={"4XX": {"model": ErrorReply, "description": "A refusal, with its reason"}},
+    )
+    add_error_handlers(app)
+    app.add_middleware(GZipMiddleware, compresslevel=5)
+    app.add_middleware(ReplyHeadersMiddleware)
+    for router in list_routers():
+        app.include_router(router)
+    return app

@@ -1,0 +1,33 @@
+"""Quota balances."""
+
+from datetime import date, datetime
+from uuid import UUID
+
+from pydantic import Field
+
+from landfall.schemas.base import Page, Schema
+from landfall.schemas.fields import DecimalNumber
+
+
+class QuotaUnitReply(Schema):
+    id: UUID
+    licence_id: UUID
+    category: str
+    species: str = Field(description="The display name of the category.")
+    season: str
+    starts_on: date
+    ends_on: date
+    allocation_kg: DecimalNumber
+    reported_kg: DecimalNumber
+    available_kg: DecimalNumber
+
+
+class QuotaReply(Page[QuotaUnitReply]):
+    """Read in one snapshot, so that a phone can tell which of its notices the balances count."""
+
+    recent_notice_ids: list[UUID] = Field(
+        description="The caller's 20 most recently received weight and retained notices."
+    )
+    last_notice_received_at: datetime | None = Field(
+        description="The receipt time of the newest of `recentNoticeIds`."
+    )

@@ -1,0 +1,137 @@
+"""The path that every submission takes: replay check, eligibility, rules, receipt, effect."""
+
+from dataclasses import dataclass
+from datetime import timedelta
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from landfall.domain.enums import EntityType, Flag, SubmissionState, Topic
+from landfall.domain.receipt_number import format_receipt_number
+from landfall.domain.time import get_now
+from landfall.errors import ConflictError, RuleError
+from landfall.models.licences import Licence
+from landfall.models.submissions import Submission
+from landfall.schemas.submission_bodies import SubmissionBody
+from landfall.schemas.submissions import Receipt
+from landfall.services.changes import publish_change
+from landfall.services.eligibility import get_eligibility
+from landfall.services.submissions.types import (
+    Acceptance,
+    Body,
+    SubmissionContext,
+    SubmissionType,
+)
+
+MAX_CLOCK_SKEW = timedelta(minutes=5)
+
+
+@dataclass(frozen=True)
+class IntakeResult:
+    receipt: Receipt
+    is_replay: bool
+
+
+async def receive_submission(
+    session: AsyncSession, user_id: UUID, submission_type: SubmissionType[Body], body: Body
+) -> IntakeResult:
+    received_at = get_now()
+    submitted_at = min(body.submitted_at, received_at)
+    eligibility = await get_eligibility(session, user_id, submitted_at)
+    licence_id = eligibility.primary_licence_id
+    await lock_licence(session, licence_id)
+
+    original = await session.get(Submission, body.id)
+    if original is not None:
+        check_replay(original, user_id, submission_type.entity_type, body)
+        return IntakeResult(build_receipt(original), is_replay=True)
+
+    if licence_id is None or eligibility.cause is not None:
+        raise RuleError("not_eligible", "Your licence was not active when you lodged this.")
+
+    context = SubmissionContext(session, user_id, licence_id, submitted_at, received_at)
+    acceptance = await submission_type.check_rules(context, body)
+    submission = await insert_submission(context, submission_type.entity_type, body, acceptance)
+    if acceptance.apply_effect is not None:
+        await acceptance.apply_effect()
+    await publish_change(session, [Topic.SUBMISSIONS, Topic.QUOTA], licence_id, user_id)
+    return IntakeResult(build_receipt(submission), is_replay=False)
+
+
+async def lock_licence(session: AsyncSession, licence_id: UUID | None) -> None:
+    """Serialise the submissions of one licence, so that replays, states and balances are exact."""
+    await session.execute(
+        select(Licence.id).where(Licence.id == licence_id).with_for_update(key_share=True)
+    )
+
+
+def build_id_conflict_error() -> ConflictError:
+    return ConflictError("id_conflict", "Fisheries already has a different version of this.")
+
+
+def check_replay(
+    original: Submission, user_id: UUID, entity_type: EntityType, body: SubmissionBody
+) -> None:
+    is_identical = (
+        original.user_id == user_id
+        and original.entity_type is entity_type
+        and original.content == body.dump_content()
+    )
+    if not is_identical:
+        raise build_id_conflict_error()
+
+
+async def list_common_flags(context: SubmissionContext, body: SubmissionBody) -> list[Flag]:
+    flags = []
+    if body.submitted_at - context.received_at > MAX_CLOCK_SKEW:
+        flags.append(Flag.CLOCK_SKEW)
+    at_receipt = await get_eligibility(context.session, context.user_id, context.received_at)
+    if at_receipt.cause is not None:
+        flags.append(Flag.LICENCE_LAPSED)
+    return flags
+
+
+async def insert_submission(
+    context: SubmissionContext,
+    entity_type: EntityType,
+    body: SubmissionBody,
+    acceptance: Acceptance,
+) -> Submission:
+    submission = await context.session.scalar(
+        insert(Submission)
+        .values(
+            id=body.id,
+            entity_type=entity_type,
+            notice_kind=acceptance.notice_kind,
+            user_id=context.user_id,
+            licence_id=context.licence_id,
+            operation_id=acceptance.operation_id,
+            vessel_id=acceptance.vessel_id,
+            fishery=acceptance.fishery,
+            supersedes_id=acceptance.supersedes_id,
+            submitted_at=body.submitted_at,
+            received_at=context.received_at,
+            content=body.dump_content(),
+            derived_content=acceptance.derived_content,
+            flags=acceptance.flags + await list_common_flags(context, body),
+            state=SubmissionState.RECEIVED,
+        )
+        .on_conflict_do_nothing(index_elements=[Submission.id])
+        .returning(Submission)
+    )
+    if submission is None:
+        # The licence lock does not cover a concurrent request with this id from another licence.
+        raise build_id_conflict_error()
+    return submission
+
+
+def build_receipt(submission: Submission) -> Receipt:
+    return Receipt(
+        id=submission.id,
+        receipt_no=format_receipt_number(submission.sequence_number),
+        received_at=submission.received_at,
+        state=submission.state,
+        flags=[Flag(flag) for flag in submission.flags],
+    )

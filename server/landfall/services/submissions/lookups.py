@@ -1,0 +1,22 @@
+"""Finding the records that a submission refers to, within the fisher's licence."""
+
+from uuid import UUID
+
+from landfall.errors import NotFoundError
+from landfall.models.licences import Vessel
+from landfall.models.operations import Operation
+from landfall.services.submissions.types import SubmissionContext
+
+
+async def get_own_vessel(context: SubmissionContext, vessel_id: UUID) -> Vessel:
+    vessel = await context.session.get(Vessel, vessel_id)
+    if vessel is None or vessel.licence_id != context.licence_id:
+        raise NotFoundError("vessel_not_found", "That boat is not on your licence.", "vesselId")
+    return vessel
+
+
+async def get_own_operation(context: SubmissionContext, operation_id: UUID) -> Operation:
+    operation = await context.session.get(Operation, operation_id)
+    if operation is None or operation.licence_id != context.licence_id:
+        raise NotFoundError("operation_not_found", "Fisheries has no record of this trip.")
+    return operation
