@@ -50,6 +50,26 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/effort-days": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /**
+         * Create Effort Day
+         * @description A second submission for a date supersedes the first, and both are kept.
+         */
+        post: operations["create_effort_day"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/health": {
         parameters: {
             query?: never;
@@ -136,6 +156,61 @@ export interface components {
             association: components["schemas"]["AssociationReply"] | null;
             /** Vessels */
             vessels: components["schemas"]["VesselReply"][];
+        };
+        /** CatchLine */
+        CatchLine: {
+            /**
+             * Species
+             * @description A CAAB code.
+             */
+            species: string;
+            /** Weightkg */
+            weightKg: number | string;
+            /** Count */
+            count?: number | null;
+        };
+        /**
+         * EffortDayBody
+         * @description A no-fishing day needs only `date` and `noFishingReason`.
+         */
+        EffortDayBody: {
+            /**
+             * Id
+             * Format: uuid
+             * @description Generated on the phone. Sending it again is a replay.
+             */
+            id: string;
+            /**
+             * Submittedat
+             * Format: date-time
+             */
+            submittedAt: string;
+            /**
+             * Operationid
+             * Format: uuid
+             */
+            operationId: string;
+            /**
+             * Date
+             * Format: date
+             */
+            date: string;
+            /** Lat */
+            lat?: number | null;
+            /** Lon */
+            lon?: number | null;
+            /** Gear */
+            gear?: string | null;
+            /** Effortvalue */
+            effortValue?: number | null;
+            effortUnit?: components["schemas"]["EffortUnit"] | null;
+            /** Nofishingreason */
+            noFishingReason?: string | null;
+            /**
+             * Catch
+             * @default []
+             */
+            catch: components["schemas"]["CatchLine"][];
         };
         /**
          * EffortUnit
@@ -508,6 +583,48 @@ export interface operations {
                 };
                 content: {
                     "application/json": components["schemas"]["AuthoritiesReply"];
+                };
+            };
+            /** @description A refusal, with its reason */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorReply"];
+                };
+            };
+        };
+    };
+    create_effort_day: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["EffortDayBody"];
+            };
+        };
+        responses: {
+            /** @description A replay: the original receipt */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Receipt"];
+                };
+            };
+            /** @description Successful Response */
+            201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Receipt"];
                 };
             };
             /** @description A refusal, with its reason */

@@ -1,0 +1,58 @@
+"""One day of an operation's catch and effort log."""
+
+from uuid import UUID
+
+from landfall.domain.effort_dates import is_within_operation_dates
+from landfall.domain.enums import EntityType
+from landfall.errors import RuleError
+from landfall.schemas.submission_bodies import EffortDayBody
+from landfall.services.submissions.operation_records import (
+    get_open_operation,
+    list_current_submissions,
+)
+from landfall.services.submissions.species import check_species_codes
+from landfall.services.submissions.types import Acceptance, SubmissionContext, SubmissionType
+
+
+async def check_effort_day(context: SubmissionContext, body: EffortDayBody) -> Acceptance:
+    operation = await get_open_operation(context, body.operation_id)
+    if not is_within_operation_dates(
+        body.date, operation.depart_at, operation.landed_at, context.submitted_at
+    ):
+        raise RuleError("day_outside_operation", "Day outside operation dates", "date")
+
+    if body.no_fishing_reason is None:
+        check_effort_fields(body)
+        await check_species_codes(context.session, [line.species for line in body.catch], "catch")
+    elif body.catch or body.effort_value is not None:
+        message = "A day with no fishing cannot have catch or effort."
+        raise RuleError("catch_on_no_fishing_day", message, "noFishingReason")
+
+    return Acceptance(
+        operation_id=operation.id,
+        vessel_id=operation.vessel_id,
+        fishery=operation.fishery,
+        supersedes_id=await find_current_version_id(context, body),
+    )
+
+
+def check_effort_fields(body: EffortDayBody) -> None:
+    required_fields = [
+        ("lat", body.lat, "the position"),
+        ("lon", body.lon, "the position"),
+        ("gear", body.gear, "the gear"),
+        ("effortValue", body.effort_value, "the effort"),
+        ("effortUnit", body.effort_unit, "the effort unit"),
+    ]
+    for field, value, label in required_fields:
+        if value is None:
+            message = f"Enter {label}, or give a reason for not fishing."
+            raise RuleError("effort_incomplete", message, field)
+
+
+async def find_current_version_id(context: SubmissionContext, body: EffortDayBody) -> UUID | None:
+    days = await list_current_submissions(context.session, body.operation_id, EntityType.EFFORT_DAY)
+    return next((day.id for day in days if day.content["date"] == body.date.isoformat()), None)
+
+
+EFFORT_DAY = SubmissionType(EntityType.EFFORT_DAY, check_effort_day)
