@@ -6,6 +6,7 @@ from uuid import UUID, uuid4
 from sqlalchemy import ForeignKey
 from sqlalchemy.orm import Mapped, mapped_column
 
+from landfall.domain.accounts import AccountStatus
 from landfall.domain.enums import Role
 from landfall.models.base import Base
 
@@ -20,6 +21,12 @@ class User(Base):
     # None until the user accepts their invitation.
     password_hash: Mapped[str | None]
     is_active: Mapped[bool] = mapped_column(default=True)
+
+    @property
+    def status(self) -> AccountStatus:
+        if not self.is_active:
+            return AccountStatus.DEACTIVATED
+        return AccountStatus.INVITED if self.password_hash is None else AccountStatus.ACTIVE
 
 
 class UserSession(Base):

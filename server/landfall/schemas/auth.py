@@ -3,16 +3,19 @@
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import StringConstraints
+from pydantic import Field, StringConstraints
 
 from landfall.domain.enums import Role
 from landfall.schemas.authorities import AuthoritiesReply
 from landfall.schemas.base import Schema
 from landfall.schemas.fields import STORABLE_TEXT_PATTERN, Email
 
+MIN_PASSWORD_LENGTH = 10
+
 Password = Annotated[
     str, StringConstraints(strip_whitespace=False, max_length=200, pattern=STORABLE_TEXT_PATTERN)
 ]
+NewPassword = Annotated[Password, Field(min_length=MIN_PASSWORD_LENGTH)]
 
 
 class LoginBody(Schema):

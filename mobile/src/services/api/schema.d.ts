@@ -90,6 +90,24 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/officer/users": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List Users */
+        get: operations["list_users"];
+        put?: never;
+        /** Create User */
+        post: operations["create_user"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/pre-trip-notices": {
         parameters: {
             query?: never;
@@ -128,6 +146,11 @@ export interface paths {
 export type webhooks = Record<string, never>;
 export interface components {
     schemas: {
+        /**
+         * AccountStatus
+         * @enum {string}
+         */
+        AccountStatus: "invited" | "active" | "deactivated";
         /** AssociationReply */
         AssociationReply: {
             /**
@@ -168,6 +191,17 @@ export interface components {
             weightKg: number | string;
             /** Count */
             count?: number | null;
+        };
+        /** CreateUserBody */
+        CreateUserBody: {
+            /**
+             * Email
+             * Format: email
+             */
+            email: string;
+            /** Displayname */
+            displayName: string;
+            role: components["schemas"]["Role"];
         };
         /**
          * EffortDayBody
@@ -317,6 +351,13 @@ export interface components {
             /** Token */
             token: string;
             user: components["schemas"]["UserReply"];
+        };
+        /** Page[UserSummary] */
+        Page_UserSummary_: {
+            /** Items */
+            items: components["schemas"]["UserSummary"][];
+            /** Nextcursor */
+            nextCursor?: string | null;
         };
         /** PreTripNoticeBody */
         PreTripNoticeBody: {
@@ -481,6 +522,20 @@ export interface components {
             displayName: string;
             /** Fisherlicenceid */
             fisherLicenceId: string | null;
+        };
+        /** UserSummary */
+        UserSummary: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            role: components["schemas"]["Role"];
+            /** Email */
+            email: string;
+            /** Displayname */
+            displayName: string;
+            status: components["schemas"]["AccountStatus"];
         };
         /** VesselReply */
         VesselReply: {
@@ -656,6 +711,73 @@ export interface operations {
                     "application/json": {
                         [key: string]: string;
                     };
+                };
+            };
+            /** @description A refusal, with its reason */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorReply"];
+                };
+            };
+        };
+    };
+    list_users: {
+        parameters: {
+            query?: {
+                search?: string;
+                role?: components["schemas"]["Role"] | null;
+                cursor?: string | null;
+                limit?: number;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Page_UserSummary_"];
+                };
+            };
+            /** @description A refusal, with its reason */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorReply"];
+                };
+            };
+        };
+    };
+    create_user: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["CreateUserBody"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["UserSummary"];
                 };
             };
             /** @description A refusal, with its reason */

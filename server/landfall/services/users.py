@@ -1,0 +1,85 @@
+"""Creating and finding accounts."""
+
+from uuid import UUID
+
+from sqlalchemy import func, literal, or_, select, tuple_
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from landfall.domain.enums import Role, Topic
+from landfall.errors import ConflictError, NotFoundError
+from landfall.models.accounts import User
+from landfall.models.licences import Licence
+from landfall.schemas.base import Page
+from landfall.schemas.users import CreateUserBody, OfficerCredentials, UserQuery, UserSummary
+from landfall.services.audit import record_audit_entry
+from landfall.services.changes import publish_change
+from landfall.services.passwords import hash_password
+
+
+def build_email_taken_error() -> ConflictError:
+    return ConflictError("email_taken", "Someone already has an account with this email.", "email")
+
+
+async def insert_user(
+    session: AsyncSession, body: CreateUserBody, password_hash: str | None = None
+) -> User:
+    user = await session.scalar(
+        insert(User)
+        .values(**dict(body), password_hash=password_hash)
+        .on_conflict_do_nothing()
+        .returning(User)
+    )
+    if user is None:
+        raise build_email_taken_error()
+    return user
+
+
+async def create_officer(session: AsyncSession, credentials: OfficerCredentials) -> User:
+    """Create an officer with a password. No one is signed in, so the audit actor is the officer."""
+    body = CreateUserBody(email=credentials.email, display_name=credentials.name, role=Role.OFFICER)
+    user = await insert_user(session, body, await hash_password(credentials.password))
+    record_audit_entry(session, user.id, "officer_created_by_command", user.email)
+    return user
+
+
+async def create_user(session: AsyncSession, officer_id: UUID, body: CreateUserBody) -> User:
+    user = await insert_user(session, body)
+    details = {"name": user.display_name, "role": user.role}
+    record_audit_entry(session, officer_id, "user_created", user.email, details=details)
+    await publish_change(session, [Topic.AUTHORITIES], None, user.id)
+    return user
+
+
+async def get_user(session: AsyncSession, user_id: UUID) -> User:
+    user = await session.get(User, user_id)
+    if user is None:
+        raise NotFoundError("user_not_found", "This person was not found.")
+    return user
+
+
+async def list_users(session: AsyncSession, query: UserQuery) -> Page[UserSummary]:
+    """List users by name. Each word of `query.search` must be in a name, email or licence."""
+    sort_name = func.lower(User.display_name)
+    statement = select(User).order_by(sort_name, User.id).limit(query.limit + 1)
+    if query.role:
+        statement = statement.where(User.role == query.role)
+    for word in query.search.split():
+        holder_ids = select(Licence.holder_user_id).where(
+            Licence.number.icontains(word, autoescape=True)
+        )
+        statement = statement.where(
+            or_(
+                User.display_name.icontains(word, autoescape=True),
+                User.email.icontains(word, autoescape=True),
+                User.id.in_(holder_ids),
+            )
+        )
+    if query.cursor:
+        cursor_user = await get_user(session, query.cursor)
+        cursor_key = tuple_(func.lower(cursor_user.display_name), literal(cursor_user.id))
+        statement = statement.where(tuple_(sort_name, User.id) > cursor_key)
+
+    users = (await session.scalars(statement)).all()
+    items = [UserSummary.model_validate(user) for user in users[: query.limit]]
+    return Page(items=items, next_cursor=str(items[-1].id) if len(users) > query.limit else None)
