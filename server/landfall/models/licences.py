@@ -64,11 +64,14 @@ class Vessel(Base):
     __tablename__ = "vessels"
     __table_args__ = (
         Index("uq_vessels_primary", "licence_id", unique=True, postgresql_where=text("is_primary")),
+        Index("uq_vessels_mark", "mark", unique=True, postgresql_where=text("removed_at IS NULL")),
     )
 
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
     licence_id: Mapped[UUID] = mapped_column(ForeignKey("licences.id"), index=True)
     name: Mapped[str]
-    mark: Mapped[str] = mapped_column(unique=True)
+    mark: Mapped[str]
     is_primary: Mapped[bool]
     tracker_id: Mapped[str | None] = mapped_column(unique=True)
+    # A removed vessel is no longer listed, and its trips still refer to it.
+    removed_at: Mapped[datetime | None]
