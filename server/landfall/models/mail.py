@@ -20,7 +20,7 @@ class QueuedMail(Base):
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
     recipient: Mapped[str]
     subject: Mapped[str]
-    # Plain text.
+    # Plain text. Erased with the attachment once sent, since it may hold a sign-in code.
     body: Mapped[str]
     attachment_name: Mapped[str | None]
     attachment_pdf: Mapped[bytes | None]
