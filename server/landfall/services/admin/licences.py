@@ -16,12 +16,17 @@ from landfall.services.admin.conflicts import refuse_duplicates
 from landfall.services.admin.licence_changes import lock_licence, record_licence_change
 
 
-async def validate_symbols(session: AsyncSession, symbols: list[str]) -> list[str]:
+async def get_known_symbols(session: AsyncSession) -> set[str]:
+    return set(await session.scalars(select(Symbol.symbol)))
+
+
+def validate_symbols(
+    licence_type: LicenceType, symbols: list[str], known_symbols: set[str]
+) -> list[str]:
     """Return `symbols` sorted and without repeats."""
-    if not symbols:
-        return []
-    unknown_symbols = set(symbols) - set(await session.scalars(select(Symbol.symbol)))
-    if unknown_symbols:
+    if licence_type is LicenceType.FISHER and symbols:
+        raise RuleError("symbols_not_allowed", "Only a primary licence has symbols.", "symbols")
+    if unknown_symbols := set(symbols) - known_symbols:
         message = f"{min(unknown_symbols)} is not a fishery symbol."
         raise RuleError("unknown_symbol", message, "symbols")
     return sorted(set(symbols))
@@ -31,15 +36,13 @@ async def issue_licence(session: AsyncSession, officer_id: UUID, body: LicenceBo
     holder = await session.get(User, body.holder_user_id)
     if holder is None or holder.role is not Role.FISHER:
         raise RuleError("invalid_holder", "The holder must be a fisher.", "holderUserId")
-    if body.type is LicenceType.FISHER and body.symbols:
-        raise RuleError("symbols_not_allowed", "Only a primary licence has symbols.", "symbols")
 
     licence = Licence(
         type=body.type,
         number=body.number,
         holder_user_id=holder.id,
         expiry=body.expiry,
-        symbols=await validate_symbols(session, body.symbols),
+        symbols=validate_symbols(body.type, body.symbols, await get_known_symbols(session)),
     )
     conflicts = {
         "uq_licences_number": ConflictError(
@@ -111,7 +114,7 @@ async def set_symbols(
     session: AsyncSession, officer_id: UUID, licence_id: UUID, body: SymbolsBody
 ) -> None:
     licence = await lock_licence(session, licence_id, LicenceType.PRIMARY)
-    symbols = await validate_symbols(session, body.symbols)
+    symbols = validate_symbols(licence.type, body.symbols, await get_known_symbols(session))
     added = sorted(set(symbols) - set(licence.symbols))
     removed = sorted(set(licence.symbols) - set(symbols))
     licence.symbols = symbols
