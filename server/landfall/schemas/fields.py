@@ -47,3 +47,4 @@ Note = Annotated[
     str, StringConstraints(min_length=1, max_length=MAX_NOTE_LENGTH, pattern=STORABLE_TEXT_PATTERN)
 ]
 Email = Annotated[EmailStr, AfterValidator(str.lower)]
+BigSerial = Annotated[int, Field(ge=0, lt=2**63)]

@@ -15,6 +15,8 @@ from landfall.domain.enums import (
     SubmissionState,
 )
 from landfall.schemas.base import Schema
+from landfall.schemas.fields import Note
+from landfall.schemas.paging import PageQuery
 
 
 class Receipt(Schema):
@@ -79,3 +81,11 @@ class SubmissionDetail(SubmissionReply):
         description="The chain of versions that includes this one, oldest first."
     )
     operation: OperationReply | None
+
+
+class OwnSubmissionQuery(PageQuery):
+    state: SubmissionState | None = None
+
+
+class OfficerQueryBody(Schema):
+    note: Note

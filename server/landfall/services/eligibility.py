@@ -10,6 +10,7 @@ from sqlalchemy.orm import InstrumentedAttribute, aliased
 
 from landfall.domain.eligibility import get_ineligibility_cause, get_licence_status
 from landfall.domain.enums import IneligibilityCause, LicenceType
+from landfall.domain.time import get_now
 from landfall.models.licences import Association, Licence, Suspension
 
 InstantParameter = datetime | BindParameter[datetime]
@@ -79,3 +80,8 @@ async def get_eligibility(session: AsyncSession, user_id: UUID, instant: datetim
     )
     cause = get_ineligibility_cause(fisher_status, primary_status)
     return Eligibility(cause, fisher_licence_id=row.fisher_id, primary_licence_id=row.primary_id)
+
+
+async def get_current_licence_id(session: AsyncSession, user_id: UUID) -> UUID | None:
+    """Return the primary licence that the fisher now works under, whatever its status."""
+    return (await get_eligibility(session, user_id, get_now())).primary_licence_id

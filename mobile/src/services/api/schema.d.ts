@@ -142,6 +142,111 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/officer/submissions/{submission_id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get Submission For Review */
+        get: operations["get_submission_for_review"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/officer/submissions/{submission_id}/acknowledge": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Acknowledge Submission */
+        post: operations["acknowledge_submission"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/officer/submissions/{submission_id}/query": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Query Submission */
+        post: operations["query_submission"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/me/submissions": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List Own Submissions */
+        get: operations["list_own_submissions"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/me/submissions/{submission_id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get Own Submission */
+        get: operations["get_own_submission"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/me/operations": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /**
+         * List Own Operations
+         * @description Newest first. A page holds 5 closed operations; the first also holds every open one.
+         */
+        get: operations["list_own_operations"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
 }
 export type webhooks = Record<string, never>;
 export interface components {
@@ -251,6 +356,11 @@ export interface components {
          * @enum {string}
          */
         EffortUnit: "net_hours" | "hooks" | "pots" | "shots" | "diver_hours";
+        /**
+         * EntityType
+         * @enum {string}
+         */
+        EntityType: "pre_trip_notice" | "quota_notice" | "amending_notice" | "effort_day" | "disposal_record" | "manual_position_report" | "tep_report" | "query_reply";
         /** ErrorReply */
         ErrorReply: {
             /** Code */
@@ -261,6 +371,25 @@ export interface components {
             fieldErrors: {
                 [key: string]: string;
             };
+        };
+        /**
+         * EventKind
+         * @enum {string}
+         */
+        EventKind: "acknowledged" | "queried" | "replied";
+        /** EventReply */
+        EventReply: {
+            kind: components["schemas"]["EventKind"];
+            /** Actorname */
+            actorName: string;
+            actorRole: components["schemas"]["Role"];
+            /**
+             * At
+             * Format: date-time
+             */
+            at: string;
+            /** Note */
+            note: string | null;
         };
         /** FisheryRow */
         FisheryRow: {
@@ -351,6 +480,75 @@ export interface components {
             /** Token */
             token: string;
             user: components["schemas"]["UserReply"];
+        };
+        /** OfficerQueryBody */
+        OfficerQueryBody: {
+            /** Note */
+            note: string;
+        };
+        /** OperationReply */
+        OperationReply: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Licenceid
+             * Format: uuid
+             */
+            licenceId: string;
+            /**
+             * Vesselid
+             * Format: uuid
+             */
+            vesselId: string;
+            /** Symbol */
+            symbol: string;
+            /** Crew */
+            crew: number;
+            status: components["schemas"]["OperationStatus"];
+            /** Landingplace */
+            landingPlace: string;
+            /**
+             * Createdat
+             * Format: date-time
+             */
+            createdAt: string;
+            /**
+             * Departat
+             * Format: date-time
+             */
+            departAt: string;
+            /** Expectedlandat */
+            expectedLandAt: string | null;
+            /** Landedat */
+            landedAt: string | null;
+            /**
+             * Submissions
+             * @description Every version, in receipt order.
+             */
+            submissions: components["schemas"]["SubmissionReply"][];
+        };
+        /**
+         * OperationStatus
+         * @description A draft operation exists only on the phone, as a pre-trip notice that is not yet sent.
+         * @enum {string}
+         */
+        OperationStatus: "active" | "landed" | "closed";
+        /** Page[OperationReply] */
+        Page_OperationReply_: {
+            /** Items */
+            items: components["schemas"]["OperationReply"][];
+            /** Nextcursor */
+            nextCursor?: string | null;
+        };
+        /** Page[SubmissionReply] */
+        Page_SubmissionReply_: {
+            /** Items */
+            items: components["schemas"]["SubmissionReply"][];
+            /** Nextcursor */
+            nextCursor?: string | null;
         };
         /** Page[UserSummary] */
         Page_UserSummary_: {
@@ -468,6 +666,150 @@ export interface components {
             /** Quotacategory */
             quotaCategory: string | null;
         };
+        /** SubmissionDetail */
+        SubmissionDetail: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /** Receiptno */
+            receiptNo: string;
+            /**
+             * Receivedat
+             * Format: date-time
+             */
+            receivedAt: string;
+            state: components["schemas"]["SubmissionState"];
+            /** Flags */
+            flags: components["schemas"]["Flag"][];
+            entityType: components["schemas"]["EntityType"];
+            /**
+             * Entityid
+             * Format: uuid
+             */
+            entityId: string;
+            /**
+             * Error
+             * @description Set only on the phone, for a refused item.
+             */
+            error?: null;
+            /**
+             * Officernote
+             * @description The note of the latest query.
+             */
+            officerNote: string | null;
+            /**
+             * Submittedat
+             * Format: date-time
+             */
+            submittedAt: string;
+            /** Operationid */
+            operationId: string | null;
+            /** Supersedesid */
+            supersedesId: string | null;
+            /** Supersededbyid */
+            supersededById: string | null;
+            /**
+             * Userid
+             * Format: uuid
+             */
+            userId: string;
+            /** Fishername */
+            fisherName: string;
+            /** Licencenumber */
+            licenceNumber: string;
+            vessel: components["schemas"]["VesselSummary"] | null;
+            /** Fishery */
+            fishery: string | null;
+            /**
+             * Content
+             * @description The request body without `id` and `submittedAt`, plus server-derived fields.
+             */
+            content: {
+                [key: string]: unknown;
+            };
+            /**
+             * Events
+             * @description Oldest first.
+             */
+            events: components["schemas"]["EventReply"][];
+            /**
+             * Versions
+             * @description The chain of versions that includes this one, oldest first.
+             */
+            versions: components["schemas"]["SubmissionReply"][];
+            operation: components["schemas"]["OperationReply"] | null;
+        };
+        /** SubmissionReply */
+        SubmissionReply: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /** Receiptno */
+            receiptNo: string;
+            /**
+             * Receivedat
+             * Format: date-time
+             */
+            receivedAt: string;
+            state: components["schemas"]["SubmissionState"];
+            /** Flags */
+            flags: components["schemas"]["Flag"][];
+            entityType: components["schemas"]["EntityType"];
+            /**
+             * Entityid
+             * Format: uuid
+             */
+            entityId: string;
+            /**
+             * Error
+             * @description Set only on the phone, for a refused item.
+             */
+            error?: null;
+            /**
+             * Officernote
+             * @description The note of the latest query.
+             */
+            officerNote: string | null;
+            /**
+             * Submittedat
+             * Format: date-time
+             */
+            submittedAt: string;
+            /** Operationid */
+            operationId: string | null;
+            /** Supersedesid */
+            supersedesId: string | null;
+            /** Supersededbyid */
+            supersededById: string | null;
+            /**
+             * Userid
+             * Format: uuid
+             */
+            userId: string;
+            /** Fishername */
+            fisherName: string;
+            /** Licencenumber */
+            licenceNumber: string;
+            vessel: components["schemas"]["VesselSummary"] | null;
+            /** Fishery */
+            fishery: string | null;
+            /**
+             * Content
+             * @description The request body without `id` and `submittedAt`, plus server-derived fields.
+             */
+            content: {
+                [key: string]: unknown;
+            };
+            /**
+             * Events
+             * @description Oldest first.
+             */
+            events: components["schemas"]["EventReply"][];
+        };
         /**
          * SubmissionState
          * @enum {string}
@@ -552,6 +894,18 @@ export interface components {
             isPrimary: boolean;
             /** Trackerid */
             trackerId: string | null;
+        };
+        /** VesselSummary */
+        VesselSummary: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /** Name */
+            name: string;
+            /** Mark */
+            mark: string;
         };
     };
     responses: never;
@@ -849,6 +1203,198 @@ export interface operations {
                 };
                 content: {
                     "application/json": components["schemas"]["ReferenceReply"];
+                };
+            };
+            /** @description A refusal, with its reason */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorReply"];
+                };
+            };
+        };
+    };
+    get_submission_for_review: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                submission_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["SubmissionDetail"];
+                };
+            };
+            /** @description A refusal, with its reason */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorReply"];
+                };
+            };
+        };
+    };
+    acknowledge_submission: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                submission_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["SubmissionReply"];
+                };
+            };
+            /** @description A refusal, with its reason */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorReply"];
+                };
+            };
+        };
+    };
+    query_submission: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                submission_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["OfficerQueryBody"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["SubmissionReply"];
+                };
+            };
+            /** @description A refusal, with its reason */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorReply"];
+                };
+            };
+        };
+    };
+    list_own_submissions: {
+        parameters: {
+            query?: {
+                cursor?: string | null;
+                limit?: number;
+                state?: components["schemas"]["SubmissionState"] | null;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Page_SubmissionReply_"];
+                };
+            };
+            /** @description A refusal, with its reason */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorReply"];
+                };
+            };
+        };
+    };
+    get_own_submission: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                submission_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["SubmissionDetail"];
+                };
+            };
+            /** @description A refusal, with its reason */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorReply"];
+                };
+            };
+        };
+    };
+    list_own_operations: {
+        parameters: {
+            query?: {
+                cursor?: string | null;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Page_OperationReply_"];
                 };
             };
             /** @description A refusal, with its reason */
