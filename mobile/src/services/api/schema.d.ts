@@ -50,6 +50,66 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/disposal-records": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /**
+         * Create Disposal Record
+         * @description Closes the operation, and queues a mail with a PDF for each registered buyer.
+         */
+        post: operations["create_disposal_record"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/disposal-records/{submission_id}/mails": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /**
+         * List Disposal Mails
+         * @description A buyer number that is not in the register has no mail.
+         */
+        get: operations["list_disposal_mails"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/receivers": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /**
+         * List Receivers
+         * @description The whole register in one page, so that the app can keep it for use offline.
+         */
+        get: operations["list_receivers"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/effort-days": {
         parameters: {
             query?: never;
@@ -308,6 +368,60 @@ export interface components {
             displayName: string;
             role: components["schemas"]["Role"];
         };
+        /** DisposalLine */
+        DisposalLine: {
+            /**
+             * Species
+             * @description A CAAB code.
+             */
+            species: string;
+            /** Weightkg */
+            weightKg: number | string;
+            /**
+             * Receiverid
+             * @description A buyer number, or `personal_use`.
+             */
+            receiverId: string;
+            /**
+             * Priceaud
+             * @description The total for the line.
+             */
+            priceAud?: number | string | null;
+        };
+        /** DisposalMailReply */
+        DisposalMailReply: {
+            /** Buyernumber */
+            buyerNumber: string;
+            /**
+             * State
+             * @description `retrying` follows a failed attempt.
+             * @enum {string}
+             */
+            state: "queued" | "retrying" | "sent";
+            /** Sentat */
+            sentAt: string | null;
+        };
+        /** DisposalRecordBody */
+        DisposalRecordBody: {
+            /**
+             * Id
+             * Format: uuid
+             * @description Generated on the phone. Sending it again is a replay.
+             */
+            id: string;
+            /**
+             * Submittedat
+             * Format: date-time
+             */
+            submittedAt: string;
+            /**
+             * Operationid
+             * Format: uuid
+             */
+            operationId: string;
+            /** Lines */
+            lines: components["schemas"]["DisposalLine"][];
+        };
         /**
          * EffortDayBody
          * @description A no-fishing day needs only `date` and `noFishingReason`.
@@ -536,10 +650,24 @@ export interface components {
          * @enum {string}
          */
         OperationStatus: "active" | "landed" | "closed";
+        /** Page[DisposalMailReply] */
+        Page_DisposalMailReply_: {
+            /** Items */
+            items: components["schemas"]["DisposalMailReply"][];
+            /** Nextcursor */
+            nextCursor?: string | null;
+        };
         /** Page[OperationReply] */
         Page_OperationReply_: {
             /** Items */
             items: components["schemas"]["OperationReply"][];
+            /** Nextcursor */
+            nextCursor?: string | null;
+        };
+        /** Page[ReceiverSummary] */
+        Page_ReceiverSummary_: {
+            /** Items */
+            items: components["schemas"]["ReceiverSummary"][];
             /** Nextcursor */
             nextCursor?: string | null;
         };
@@ -630,6 +758,13 @@ export interface components {
             state: components["schemas"]["SubmissionState"];
             /** Flags */
             flags: components["schemas"]["Flag"][];
+        };
+        /** ReceiverSummary */
+        ReceiverSummary: {
+            /** Buyernumber */
+            buyerNumber: string;
+            /** Name */
+            name: string;
         };
         /** ReferenceReply */
         ReferenceReply: {
@@ -992,6 +1127,108 @@ export interface operations {
                 };
                 content: {
                     "application/json": components["schemas"]["AuthoritiesReply"];
+                };
+            };
+            /** @description A refusal, with its reason */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorReply"];
+                };
+            };
+        };
+    };
+    create_disposal_record: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["DisposalRecordBody"];
+            };
+        };
+        responses: {
+            /** @description A replay: the original receipt */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Receipt"];
+                };
+            };
+            /** @description Successful Response */
+            201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Receipt"];
+                };
+            };
+            /** @description A refusal, with its reason */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorReply"];
+                };
+            };
+        };
+    };
+    list_disposal_mails: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                submission_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Page_DisposalMailReply_"];
+                };
+            };
+            /** @description A refusal, with its reason */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorReply"];
+                };
+            };
+        };
+    };
+    list_receivers: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Page_ReceiverSummary_"];
                 };
             };
             /** @description A refusal, with its reason */
