@@ -9,6 +9,7 @@ from landfall.services.reference import read_reference_files, replace_reference_
 from landfall.services.sessions import create_session_token
 from tests.support.database import ALEMBIC_CONFIG, create_temporary_database
 from tests.support.factories import build_pre_trip_notice, create_fisher, create_user
+from tests.support.notices import create_quota_unit
 
 TEST_SETTINGS = {
     "SECRET_KEY": "a-secret-key-that-only-the-tests-use",
@@ -101,3 +102,9 @@ async def active_operation(fisher, fisher_client):
     response = await fisher_client.post("/pre-trip-notices", json=notice)
     response.raise_for_status()
     return notice
+
+
+@pytest.fixture
+async def quota_unit(session, fisher):
+    """1,000 kg of coral trout, with nothing reported."""
+    return await create_quota_unit(session, fisher)

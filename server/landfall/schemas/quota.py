@@ -3,8 +3,9 @@
 from datetime import date, datetime
 from uuid import UUID
 
-from pydantic import Field
+from pydantic import Field, computed_field
 
+from landfall.domain.enums import NoticeKind
 from landfall.schemas.base import Page, Schema
 from landfall.schemas.fields import DecimalNumber
 
@@ -19,7 +20,11 @@ class QuotaUnitReply(Schema):
     ends_on: date
     allocation_kg: DecimalNumber
     reported_kg: DecimalNumber
-    available_kg: DecimalNumber
+
+    @computed_field  # type: ignore[prop-decorator]
+    @property
+    def available_kg(self) -> DecimalNumber:
+        return self.allocation_kg - self.reported_kg
 
 
 class QuotaReply(Page[QuotaUnitReply]):
@@ -31,3 +36,18 @@ class QuotaReply(Page[QuotaUnitReply]):
     last_notice_received_at: datetime | None = Field(
         description="The receipt time of the newest of `recentNoticeIds`."
     )
+
+
+class QuotaNoticeEntry(Schema):
+    """A notice's total in one quota unit."""
+
+    submission_id: UUID
+    receipt_no: str
+    kind: NoticeKind
+    counted_on: date
+    submitted_at: datetime
+    weight_kg: DecimalNumber
+    is_superseded: bool
+    fisher_name: str
+    vessel_name: str
+    balance_kg: DecimalNumber = Field(description="The available weight after this notice.")

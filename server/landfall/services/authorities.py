@@ -48,7 +48,7 @@ async def list_licences(
 async def list_vessels(session: AsyncSession, licence_id: UUID | None) -> list[VesselReply]:
     vessels = await session.scalars(
         select(Vessel)
-        .where(Vessel.licence_id == licence_id)
+        .where(Vessel.licence_id == licence_id, Vessel.removed_at.is_(None))
         .order_by(Vessel.is_primary.desc(), Vessel.name)
     )
     return [VesselReply.model_validate(vessel) for vessel in vessels]

@@ -150,6 +150,60 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/quota-notices": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Create Quota Notice */
+        post: operations["create_quota_notice"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/amending-notices": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Create Amending Notice */
+        post: operations["create_amending_notice"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/query-replies": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /**
+         * Create Query Reply
+         * @description Allowed whatever the fisher's eligibility and the state of the submission.
+         */
+        post: operations["create_query_reply"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/officer/users": {
         parameters: {
             query?: never;
@@ -179,6 +233,46 @@ export interface paths {
         put?: never;
         /** Create Pre Trip Notice */
         post: operations["create_pre_trip_notice"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/me/quota": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /**
+         * Get Own Quota
+         * @description Every unit of every season, latest season first.
+         */
+        get: operations["get_own_quota"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/me/quota/{unit_id}/notices": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /**
+         * List Own Unit Notices
+         * @description The whole season in one page, newest first.
+         */
+        get: operations["list_own_unit_notices"];
+        put?: never;
+        post?: never;
         delete?: never;
         options?: never;
         head?: never;
@@ -316,6 +410,34 @@ export interface components {
          * @enum {string}
          */
         AccountStatus: "invited" | "active" | "deactivated";
+        /** AmendingNoticeBody */
+        AmendingNoticeBody: {
+            /**
+             * Id
+             * Format: uuid
+             * @description Generated on the phone. Sending it again is a replay.
+             */
+            id: string;
+            /**
+             * Submittedat
+             * Format: date-time
+             */
+            submittedAt: string;
+            /**
+             * Operationid
+             * Format: uuid
+             */
+            operationId: string;
+            /** Newplace */
+            newPlace: string;
+            /**
+             * Newexpectedat
+             * Format: date-time
+             */
+            newExpectedAt: string;
+            /** Reason */
+            reason: string;
+        };
         /** AssociationReply */
         AssociationReply: {
             /**
@@ -595,6 +717,11 @@ export interface components {
             token: string;
             user: components["schemas"]["UserReply"];
         };
+        /**
+         * NoticeKind
+         * @enum {string}
+         */
+        NoticeKind: "prior" | "emergency" | "weight" | "retained";
         /** OfficerQueryBody */
         OfficerQueryBody: {
             /** Note */
@@ -664,6 +791,13 @@ export interface components {
             /** Nextcursor */
             nextCursor?: string | null;
         };
+        /** Page[QuotaNoticeEntry] */
+        Page_QuotaNoticeEntry_: {
+            /** Items */
+            items: components["schemas"]["QuotaNoticeEntry"][];
+            /** Nextcursor */
+            nextCursor?: string | null;
+        };
         /** Page[ReceiverSummary] */
         Page_ReceiverSummary_: {
             /** Items */
@@ -730,6 +864,27 @@ export interface components {
             /** Expectedlandat */
             expectedLandAt?: string | null;
         };
+        /** QueryReplyBody */
+        QueryReplyBody: {
+            /**
+             * Id
+             * Format: uuid
+             * @description Generated on the phone. Sending it again is a replay.
+             */
+            id: string;
+            /**
+             * Submittedat
+             * Format: date-time
+             */
+            submittedAt: string;
+            /**
+             * Submissionid
+             * Format: uuid
+             */
+            submissionId: string;
+            /** Note */
+            note: string;
+        };
         /** QuotaCategoryRow */
         QuotaCategoryRow: {
             /** Code */
@@ -740,6 +895,138 @@ export interface components {
             fisheries: string[];
             /** Seasonstart */
             seasonStart: string;
+        };
+        /** QuotaNoticeBody */
+        QuotaNoticeBody: {
+            /**
+             * Id
+             * Format: uuid
+             * @description Generated on the phone. Sending it again is a replay.
+             */
+            id: string;
+            /**
+             * Submittedat
+             * Format: date-time
+             */
+            submittedAt: string;
+            /**
+             * Operationid
+             * Format: uuid
+             */
+            operationId: string;
+            kind: components["schemas"]["NoticeKind"];
+            /** Lines */
+            lines: components["schemas"]["WeightLine"][];
+            /** Landingplace */
+            landingPlace: string;
+            /** Expectedlandat */
+            expectedLandAt?: string | null;
+            /** Landedat */
+            landedAt?: string | null;
+            /** Reason */
+            reason?: string | null;
+            /** Supersedesid */
+            supersedesId?: string | null;
+            /**
+             * Nilcatch
+             * @default false
+             */
+            nilCatch: boolean;
+        };
+        /**
+         * QuotaNoticeEntry
+         * @description A notice's total in one quota unit.
+         */
+        QuotaNoticeEntry: {
+            /**
+             * Submissionid
+             * Format: uuid
+             */
+            submissionId: string;
+            /** Receiptno */
+            receiptNo: string;
+            kind: components["schemas"]["NoticeKind"];
+            /**
+             * Countedon
+             * Format: date
+             */
+            countedOn: string;
+            /**
+             * Submittedat
+             * Format: date-time
+             */
+            submittedAt: string;
+            /** Weightkg */
+            weightKg: number;
+            /** Issuperseded */
+            isSuperseded: boolean;
+            /** Fishername */
+            fisherName: string;
+            /** Vesselname */
+            vesselName: string;
+            /**
+             * Balancekg
+             * @description The available weight after this notice.
+             */
+            balanceKg: number;
+        };
+        /**
+         * QuotaReply
+         * @description Read in one snapshot, so that a phone can tell which of its notices the balances count.
+         */
+        QuotaReply: {
+            /** Items */
+            items: components["schemas"]["QuotaUnitReply"][];
+            /** Nextcursor */
+            nextCursor?: string | null;
+            /**
+             * Recentnoticeids
+             * @description The caller's 20 most recently received weight and retained notices.
+             */
+            recentNoticeIds: string[];
+            /**
+             * Lastnoticereceivedat
+             * @description The receipt time of the newest of `recentNoticeIds`.
+             */
+            lastNoticeReceivedAt: string | null;
+        };
+        /** QuotaUnitReply */
+        QuotaUnitReply: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Licenceid
+             * Format: uuid
+             */
+            licenceId: string;
+            /** Category */
+            category: string;
+            /**
+             * Species
+             * @description The display name of the category.
+             */
+            species: string;
+            /** Season */
+            season: string;
+            /**
+             * Startson
+             * Format: date
+             */
+            startsOn: string;
+            /**
+             * Endson
+             * Format: date
+             */
+            endsOn: string;
+            /** Allocationkg */
+            allocationKg: number;
+            /** Reportedkg */
+            reportedKg: number;
+            /** Availablekg */
+            readonly availableKg: number;
         };
         /** Receipt */
         Receipt: {
@@ -1042,6 +1329,16 @@ export interface components {
             /** Mark */
             mark: string;
         };
+        /** WeightLine */
+        WeightLine: {
+            /**
+             * Species
+             * @description A CAAB code.
+             */
+            species: string;
+            /** Weightkg */
+            weightKg: number | string;
+        };
     };
     responses: never;
     parameters: never;
@@ -1315,6 +1612,132 @@ export interface operations {
             };
         };
     };
+    create_quota_notice: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["QuotaNoticeBody"];
+            };
+        };
+        responses: {
+            /** @description A replay: the original receipt */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Receipt"];
+                };
+            };
+            /** @description Successful Response */
+            201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Receipt"];
+                };
+            };
+            /** @description A refusal, with its reason */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorReply"];
+                };
+            };
+        };
+    };
+    create_amending_notice: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["AmendingNoticeBody"];
+            };
+        };
+        responses: {
+            /** @description A replay: the original receipt */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Receipt"];
+                };
+            };
+            /** @description Successful Response */
+            201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Receipt"];
+                };
+            };
+            /** @description A refusal, with its reason */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorReply"];
+                };
+            };
+        };
+    };
+    create_query_reply: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["QueryReplyBody"];
+            };
+        };
+        responses: {
+            /** @description A replay: the original receipt */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Receipt"];
+                };
+            };
+            /** @description Successful Response */
+            201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Receipt"];
+                };
+            };
+            /** @description A refusal, with its reason */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorReply"];
+                };
+            };
+        };
+    };
     list_users: {
         parameters: {
             query?: {
@@ -1411,6 +1834,66 @@ export interface operations {
                 };
                 content: {
                     "application/json": components["schemas"]["Receipt"];
+                };
+            };
+            /** @description A refusal, with its reason */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorReply"];
+                };
+            };
+        };
+    };
+    get_own_quota: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["QuotaReply"];
+                };
+            };
+            /** @description A refusal, with its reason */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorReply"];
+                };
+            };
+        };
+    };
+    list_own_unit_notices: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                unit_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Page_QuotaNoticeEntry_"];
                 };
             };
             /** @description A refusal, with its reason */

@@ -1,7 +1,6 @@
 """The path that every submission takes: replay check, eligibility, rules, receipt, effect."""
 
 from dataclasses import dataclass
-from datetime import timedelta
 from uuid import UUID
 
 from sqlalchemy import select
@@ -10,7 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from landfall.domain.enums import EntityType, Flag, SubmissionState, Topic
 from landfall.domain.receipt_number import format_receipt_number
-from landfall.domain.time import get_now
+from landfall.domain.time import MAX_CLOCK_SKEW, get_now
 from landfall.errors import ConflictError, RuleError
 from landfall.models.licences import Licence
 from landfall.models.submissions import Submission
@@ -25,8 +24,6 @@ from landfall.services.submissions.types import (
     SubmissionType,
 )
 
-MAX_CLOCK_SKEW = timedelta(minutes=5)
-
 
 @dataclass(frozen=True)
 class IntakeResult:
@@ -39,8 +36,11 @@ async def receive_submission(
 ) -> IntakeResult:
     received_at = get_now()
     submitted_at = min(body.submitted_at, received_at)
-    eligibility = await get_eligibility(session, user_id, submitted_at)
-    licence_id = eligibility.primary_licence_id
+    if submission_type.get_licence_id is None:
+        eligibility = await get_eligibility(session, user_id, submitted_at)
+        licence_id, is_allowed = eligibility.primary_licence_id, eligibility.cause is None
+    else:
+        licence_id, is_allowed = await submission_type.get_licence_id(session, user_id, body), True
     await lock_licence(session, licence_id)
 
     original = await session.get(Submission, body.id)
@@ -48,7 +48,7 @@ async def receive_submission(
         check_replay(original, user_id, submission_type.entity_type, body)
         return IntakeResult(build_receipt(original), is_replay=True)
 
-    if licence_id is None or eligibility.cause is not None:
+    if licence_id is None or not is_allowed:
         raise RuleError("not_eligible", "Your licence was not active when you lodged this.")
 
     context = SubmissionContext(session, user_id, licence_id, submitted_at, received_at)

@@ -18,5 +18,9 @@ async def get_own_vessel(context: SubmissionContext, vessel_id: UUID) -> Vessel:
 async def get_own_operation(context: SubmissionContext, operation_id: UUID) -> Operation:
     operation = await context.session.get(Operation, operation_id)
     if operation is None or operation.licence_id != context.licence_id:
-        raise NotFoundError("operation_not_found", "Fisheries has no record of this trip.")
+        raise build_operation_not_found_error()
     return operation
+
+
+def build_operation_not_found_error() -> NotFoundError:
+    return NotFoundError("operation_not_found", "Fisheries has no record of this trip.")

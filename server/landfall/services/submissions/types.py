@@ -46,3 +46,5 @@ class SubmissionType(Generic[Body]):
     entity_type: EntityType
     # Raises an ApiError for a broken rule, and writes nothing.
     check_rules: Callable[[SubmissionContext, Body], Awaitable[Acceptance]]
+    # Set for a type that needs no eligibility, to find the licence that it is filed under.
+    get_licence_id: Callable[[AsyncSession, UUID, Body], Awaitable[UUID]] | None = None
