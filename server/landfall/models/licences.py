@@ -40,6 +40,16 @@ class Suspension(Base):
     ends_at: Mapped[datetime | None]
 
 
+class SymbolWithdrawal(Base):
+    """Lets a notice that was submitted before its symbol was withdrawn be accepted afterwards."""
+
+    __tablename__ = "symbol_withdrawals"
+
+    licence_id: Mapped[UUID] = mapped_column(ForeignKey("licences.id"), primary_key=True)
+    symbol: Mapped[str] = mapped_column(primary_key=True)
+    withdrawn_at: Mapped[datetime]
+
+
 class Association(Base):
     """The period in which a fisher licence works under a primary licence."""
 
@@ -72,6 +82,12 @@ class Vessel(Base):
     name: Mapped[str]
     mark: Mapped[str]
     is_primary: Mapped[bool]
+    # When the vessel last stopped being the primary one.
+    primary_until: Mapped[datetime | None]
     tracker_id: Mapped[str | None] = mapped_column(unique=True)
     # A removed vessel is no longer listed, and its trips still refer to it.
     removed_at: Mapped[datetime | None]
+
+    def is_primary_since(self, instant: datetime) -> bool:
+        """Return whether the vessel was the primary one at `instant` or at any later time."""
+        return self.is_primary or (self.primary_until is not None and self.primary_until > instant)

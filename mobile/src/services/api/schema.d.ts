@@ -204,6 +204,269 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/officer/audit-log": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Search Audit Log */
+        get: operations["search_audit_log"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/officer/authority-counts": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Count Licences */
+        get: operations["count_licences"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/officer/authorities": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Search Licences */
+        get: operations["search_licences"];
+        put?: never;
+        /** Issue Licence */
+        post: operations["issue_licence"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/officer/authorities/{licence_id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get Licence */
+        get: operations["get_licence"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/officer/authorities/{licence_id}/renew": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Renew Licence */
+        post: operations["renew_licence"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/officer/authorities/{licence_id}/suspend": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Suspend Licence */
+        post: operations["suspend_licence"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/officer/authorities/{licence_id}/reinstate": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Reinstate Licence */
+        post: operations["reinstate_licence"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/officer/authorities/{licence_id}/symbols": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        /** Set Symbols */
+        put: operations["set_symbols"];
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/officer/authorities/{licence_id}/association": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        /** Associate Licences */
+        put: operations["associate_licences"];
+        post?: never;
+        /** End Association */
+        delete: operations["end_association"];
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/officer/authorities/{licence_id}/vessels": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Add Vessel */
+        post: operations["add_vessel"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/officer/vessels/{vessel_id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        /** Update Vessel */
+        put: operations["update_vessel"];
+        post?: never;
+        /** Remove Vessel */
+        delete: operations["remove_vessel"];
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/officer/quota-seasons": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List Category Seasons */
+        get: operations["list_category_seasons"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/officer/quota": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Allocate Quota */
+        post: operations["allocate_quota"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/officer/quota/{unit_id}/adjust": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Adjust Allocation */
+        post: operations["adjust_allocation"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/officer/receivers": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Search Receivers */
+        get: operations["search_receivers"];
+        /**
+         * Update Receiver
+         * @description `buyerNumber` names the receiver. It is not in the path, because it may contain a slash.
+         */
+        put: operations["update_receiver"];
+        /** Add Receiver */
+        post: operations["add_receiver"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/officer/users": {
         parameters: {
             query?: never;
@@ -410,6 +673,35 @@ export interface components {
          * @enum {string}
          */
         AccountStatus: "invited" | "active" | "deactivated";
+        /** AdjustmentBody */
+        AdjustmentBody: {
+            /**
+             * Previousallocationkg
+             * @description The allocation that the officer saw. A different stored value gives a 409.
+             */
+            previousAllocationKg: number | string;
+            /** Allocationkg */
+            allocationKg: number | string;
+            /** Reason */
+            reason: string;
+        };
+        /** AllocationBody */
+        AllocationBody: {
+            /**
+             * Licenceid
+             * Format: uuid
+             */
+            licenceId: string;
+            /** Category */
+            category: string;
+            /**
+             * Season
+             * @description As in "2026-27" or "2027". The default is the current season.
+             */
+            season?: string | null;
+            /** Allocationkg */
+            allocationKg: number | string;
+        };
         /** AmendingNoticeBody */
         AmendingNoticeBody: {
             /**
@@ -438,6 +730,14 @@ export interface components {
             /** Reason */
             reason: string;
         };
+        /** AssociationBody */
+        AssociationBody: {
+            /**
+             * Primarylicenceid
+             * Format: uuid
+             */
+            primaryLicenceId: string;
+        };
         /** AssociationReply */
         AssociationReply: {
             /**
@@ -455,6 +755,30 @@ export interface components {
              * Format: date-time
              */
             startsAt: string;
+        };
+        /** AuditEntryReply */
+        AuditEntryReply: {
+            /** Id */
+            id: number;
+            /**
+             * At
+             * Format: date-time
+             */
+            at: string;
+            /** Actorname */
+            actorName: string;
+            /** Action */
+            action: string;
+            /** Subject */
+            subject: string;
+            /** Licenceid */
+            licenceId: string | null;
+            /** Details */
+            details: {
+                [key: string]: unknown;
+            };
+            /** Reason */
+            reason: string | null;
         };
         /** AuthoritiesReply */
         AuthoritiesReply: {
@@ -478,6 +802,20 @@ export interface components {
             weightKg: number | string;
             /** Count */
             count?: number | null;
+        };
+        /** CategorySeasons */
+        CategorySeasons: {
+            /** Code */
+            code: string;
+            /** Name */
+            name: string;
+            /** Fisheries */
+            fisheries: string[];
+            /**
+             * Seasons
+             * @description The previous, current and next seasons.
+             */
+            seasons: components["schemas"]["SeasonReply"][];
         };
         /** CreateUserBody */
         CreateUserBody: {
@@ -655,6 +993,77 @@ export interface components {
             /** Lon */
             lon: number;
         };
+        /** LicenceBody */
+        LicenceBody: {
+            type: components["schemas"]["LicenceType"];
+            /** Number */
+            number: string;
+            /**
+             * Holderuserid
+             * Format: uuid
+             */
+            holderUserId: string;
+            /**
+             * Expiry
+             * Format: date
+             */
+            expiry: string;
+            /** Symbols */
+            symbols?: string[];
+        };
+        /** LicenceCounts */
+        LicenceCounts: {
+            /** Active */
+            active: number;
+            /** Expiring */
+            expiring: number;
+            /** Suspended */
+            suspended: number;
+            /** Expired */
+            expired: number;
+        };
+        /** LicenceDetail */
+        LicenceDetail: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /** Number */
+            number: string;
+            type: components["schemas"]["LicenceType"];
+            /**
+             * Holderuserid
+             * Format: uuid
+             */
+            holderUserId: string;
+            /** Holdername */
+            holderName: string;
+            status: components["schemas"]["LicenceStatus"];
+            /**
+             * Expiry
+             * Format: date
+             */
+            expiry: string;
+            /** Symbols */
+            symbols: string[];
+            /** Primaryvesselid */
+            primaryVesselId: string | null;
+            suspension: components["schemas"]["SuspensionReply"] | null;
+            /** Associatedlicences */
+            associatedLicences: components["schemas"]["LicenceReply"][];
+            /** Vessels */
+            vessels: components["schemas"]["VesselReply"][];
+            /** Quotaunits */
+            quotaUnits: components["schemas"]["QuotaUnitReply"][];
+            setup: components["schemas"]["SetupReply"];
+        };
+        /**
+         * LicenceFilter
+         * @description The statuses, and `EXPIRING`: the active licences that expire within 30 days.
+         * @enum {string}
+         */
+        LicenceFilter: "active" | "expiring" | "suspended" | "expired";
         /** LicenceReply */
         LicenceReply: {
             /**
@@ -688,6 +1097,36 @@ export interface components {
          * @enum {string}
          */
         LicenceStatus: "active" | "suspended" | "expired";
+        /** LicenceSummary */
+        LicenceSummary: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /** Number */
+            number: string;
+            type: components["schemas"]["LicenceType"];
+            /**
+             * Holderuserid
+             * Format: uuid
+             */
+            holderUserId: string;
+            /** Holdername */
+            holderName: string;
+            status: components["schemas"]["LicenceStatus"];
+            /**
+             * Expiry
+             * Format: date
+             */
+            expiry: string;
+            /** Symbols */
+            symbols: string[];
+            /** Primaryvesselid */
+            primaryVesselId: string | null;
+            /** Primaryvesselname */
+            primaryVesselName: string | null;
+        };
         /**
          * LicenceType
          * @enum {string}
@@ -777,10 +1216,31 @@ export interface components {
          * @enum {string}
          */
         OperationStatus: "active" | "landed" | "closed";
+        /** Page[AuditEntryReply] */
+        Page_AuditEntryReply_: {
+            /** Items */
+            items: components["schemas"]["AuditEntryReply"][];
+            /** Nextcursor */
+            nextCursor?: string | null;
+        };
+        /** Page[CategorySeasons] */
+        Page_CategorySeasons_: {
+            /** Items */
+            items: components["schemas"]["CategorySeasons"][];
+            /** Nextcursor */
+            nextCursor?: string | null;
+        };
         /** Page[DisposalMailReply] */
         Page_DisposalMailReply_: {
             /** Items */
             items: components["schemas"]["DisposalMailReply"][];
+            /** Nextcursor */
+            nextCursor?: string | null;
+        };
+        /** Page[LicenceSummary] */
+        Page_LicenceSummary_: {
+            /** Items */
+            items: components["schemas"]["LicenceSummary"][];
             /** Nextcursor */
             nextCursor?: string | null;
         };
@@ -802,6 +1262,13 @@ export interface components {
         Page_ReceiverSummary_: {
             /** Items */
             items: components["schemas"]["ReceiverSummary"][];
+            /** Nextcursor */
+            nextCursor?: string | null;
+        };
+        /** Page[RegisteredReceiver] */
+        Page_RegisteredReceiver_: {
+            /** Items */
+            items: components["schemas"]["RegisteredReceiver"][];
             /** Nextcursor */
             nextCursor?: string | null;
         };
@@ -1028,6 +1495,11 @@ export interface components {
             /** Availablekg */
             readonly availableKg: number;
         };
+        /** ReasonBody */
+        ReasonBody: {
+            /** Reason */
+            reason: string;
+        };
         /** Receipt */
         Receipt: {
             /**
@@ -1045,6 +1517,23 @@ export interface components {
             state: components["schemas"]["SubmissionState"];
             /** Flags */
             flags: components["schemas"]["Flag"][];
+        };
+        /** ReceiverBody */
+        ReceiverBody: {
+            /** Buyernumber */
+            buyerNumber: string;
+            /** Name */
+            name: string;
+            /**
+             * Email
+             * Format: email
+             */
+            email: string;
+            /**
+             * Isactive
+             * @default true
+             */
+            isActive: boolean;
         };
         /** ReceiverSummary */
         ReceiverSummary: {
@@ -1070,11 +1559,57 @@ export interface components {
             /** Contactphone */
             contactPhone: string;
         };
+        /** RegisteredReceiver */
+        RegisteredReceiver: {
+            /** Buyernumber */
+            buyerNumber: string;
+            /** Name */
+            name: string;
+            /** Email */
+            email: string;
+            /** Isactive */
+            isActive: boolean;
+        };
+        /** RenewalBody */
+        RenewalBody: {
+            /**
+             * Expiry
+             * Format: date
+             */
+            expiry: string;
+        };
         /**
          * Role
          * @enum {string}
          */
         Role: "fisher" | "officer";
+        /** SeasonReply */
+        SeasonReply: {
+            /** Label */
+            label: string;
+            /**
+             * Startson
+             * Format: date
+             */
+            startsOn: string;
+            /**
+             * Endson
+             * Format: date
+             */
+            endsOn: string;
+        };
+        /**
+         * SetupReply
+         * @description The pair that a licence is in or, without an association, could form with its holder's.
+         */
+        SetupReply: {
+            fisherLicence: components["schemas"]["LicenceReply"] | null;
+            primaryLicence: components["schemas"]["LicenceReply"] | null;
+            /** Isassociated */
+            isAssociated: boolean;
+            /** Hasquota */
+            hasQuota: boolean;
+        };
         /** SpeciesRow */
         SpeciesRow: {
             /** Caabcode */
@@ -1237,6 +1772,16 @@ export interface components {
          * @enum {string}
          */
         SubmissionState: "received" | "acknowledged" | "queried";
+        /** SuspensionReply */
+        SuspensionReply: {
+            /**
+             * Startsat
+             * Format: date-time
+             */
+            startsAt: string;
+            /** Reason */
+            reason: string | null;
+        };
         /** SymbolRow */
         SymbolRow: {
             /** Symbol */
@@ -1250,6 +1795,11 @@ export interface components {
             /** Gear */
             gear: string[];
             effortUnit: components["schemas"]["EffortUnit"] | null;
+        };
+        /** SymbolsBody */
+        SymbolsBody: {
+            /** Symbols */
+            symbols: string[];
         };
         /** TepSpeciesRow */
         TepSpeciesRow: {
@@ -1300,6 +1850,20 @@ export interface components {
             /** Displayname */
             displayName: string;
             status: components["schemas"]["AccountStatus"];
+        };
+        /** VesselBody */
+        VesselBody: {
+            /** Name */
+            name: string;
+            /** Mark */
+            mark: string;
+            /**
+             * Isprimary
+             * @description True takes the role from the current primary vessel.
+             */
+            isPrimary: boolean;
+            /** Trackerid */
+            trackerId?: string | null;
         };
         /** VesselReply */
         VesselReply: {
@@ -1725,6 +2289,655 @@ export interface operations {
                 };
                 content: {
                     "application/json": components["schemas"]["Receipt"];
+                };
+            };
+            /** @description A refusal, with its reason */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorReply"];
+                };
+            };
+        };
+    };
+    search_audit_log: {
+        parameters: {
+            query?: {
+                cursor?: string | null;
+                limit?: number;
+                search?: string;
+                licenceId?: string | null;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Page_AuditEntryReply_"];
+                };
+            };
+            /** @description A refusal, with its reason */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorReply"];
+                };
+            };
+        };
+    };
+    count_licences: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["LicenceCounts"];
+                };
+            };
+            /** @description A refusal, with its reason */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorReply"];
+                };
+            };
+        };
+    };
+    search_licences: {
+        parameters: {
+            query?: {
+                cursor?: string | null;
+                limit?: number;
+                search?: string;
+                type?: components["schemas"]["LicenceType"] | null;
+                status?: components["schemas"]["LicenceFilter"] | null;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Page_LicenceSummary_"];
+                };
+            };
+            /** @description A refusal, with its reason */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorReply"];
+                };
+            };
+        };
+    };
+    issue_licence: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["LicenceBody"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["LicenceDetail"];
+                };
+            };
+            /** @description A refusal, with its reason */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorReply"];
+                };
+            };
+        };
+    };
+    get_licence: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                licence_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["LicenceDetail"];
+                };
+            };
+            /** @description A refusal, with its reason */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorReply"];
+                };
+            };
+        };
+    };
+    renew_licence: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                licence_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["RenewalBody"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description A refusal, with its reason */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorReply"];
+                };
+            };
+        };
+    };
+    suspend_licence: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                licence_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["ReasonBody"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description A refusal, with its reason */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorReply"];
+                };
+            };
+        };
+    };
+    reinstate_licence: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                licence_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["ReasonBody"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description A refusal, with its reason */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorReply"];
+                };
+            };
+        };
+    };
+    set_symbols: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                licence_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["SymbolsBody"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description A refusal, with its reason */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorReply"];
+                };
+            };
+        };
+    };
+    associate_licences: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                licence_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["AssociationBody"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description A refusal, with its reason */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorReply"];
+                };
+            };
+        };
+    };
+    end_association: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                licence_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description A refusal, with its reason */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorReply"];
+                };
+            };
+        };
+    };
+    add_vessel: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                licence_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["VesselBody"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["VesselReply"];
+                };
+            };
+            /** @description A refusal, with its reason */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorReply"];
+                };
+            };
+        };
+    };
+    update_vessel: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                vessel_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["VesselBody"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description A refusal, with its reason */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorReply"];
+                };
+            };
+        };
+    };
+    remove_vessel: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                vessel_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description A refusal, with its reason */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorReply"];
+                };
+            };
+        };
+    };
+    list_category_seasons: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Page_CategorySeasons_"];
+                };
+            };
+            /** @description A refusal, with its reason */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorReply"];
+                };
+            };
+        };
+    };
+    allocate_quota: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["AllocationBody"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["QuotaUnitReply"];
+                };
+            };
+            /** @description A refusal, with its reason */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorReply"];
+                };
+            };
+        };
+    };
+    adjust_allocation: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                unit_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["AdjustmentBody"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["QuotaUnitReply"];
+                };
+            };
+            /** @description A refusal, with its reason */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorReply"];
+                };
+            };
+        };
+    };
+    search_receivers: {
+        parameters: {
+            query?: {
+                cursor?: string | null;
+                limit?: number;
+                search?: string;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Page_RegisteredReceiver_"];
+                };
+            };
+            /** @description A refusal, with its reason */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorReply"];
+                };
+            };
+        };
+    };
+    update_receiver: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["ReceiverBody"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["RegisteredReceiver"];
+                };
+            };
+            /** @description A refusal, with its reason */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorReply"];
+                };
+            };
+        };
+    };
+    add_receiver: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["ReceiverBody"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["RegisteredReceiver"];
                 };
             };
             /** @description A refusal, with its reason */

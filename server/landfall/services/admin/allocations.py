@@ -2,6 +2,7 @@
 
 from uuid import UUID
 
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from landfall.domain.enums import LicenceType
@@ -10,9 +11,28 @@ from landfall.domain.time import get_now, to_brisbane_date
 from landfall.errors import ConflictError, NotFoundError, RuleError
 from landfall.models.quota import QuotaUnit
 from landfall.models.reference import QuotaCategory
+from landfall.schemas.admin import CategorySeasons
 from landfall.schemas.admin_bodies import AdjustmentBody, AllocationBody
+from landfall.schemas.base import Page
+from landfall.schemas.quota import QuotaUnitReply
 from landfall.services.admin.conflicts import refuse_duplicates
 from landfall.services.admin.licence_changes import lock_licence, record_licence_change
+from landfall.services.quota import list_quota_units
+
+
+async def list_category_seasons(session: AsyncSession) -> Page[CategorySeasons]:
+    today = to_brisbane_date(get_now())
+    categories = await session.scalars(select(QuotaCategory).order_by(QuotaCategory.name))
+    items = [
+        CategorySeasons(
+            code=category.code,
+            name=category.name,
+            fisheries=category.fisheries,
+            seasons=list_allocatable_seasons(category.season_start, today),
+        )
+        for category in categories
+    ]
+    return Page(items=items)
 
 
 def resolve_season(category: QuotaCategory, label: str | None) -> Season:
@@ -91,4 +111,9 @@ async def adjust_allocation(
     await record_licence_change(
         session, officer_id, licence, "quota_adjusted", details, body.reason
     )
+    return unit
+
+
+async def get_balance(session: AsyncSession, unit_id: UUID) -> QuotaUnitReply:
+    [unit] = await list_quota_units(session, QuotaUnit.id == unit_id)
     return unit

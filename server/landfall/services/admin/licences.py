@@ -9,7 +9,7 @@ from landfall.domain.enums import LicenceType, Role
 from landfall.domain.time import get_now, to_brisbane_date
 from landfall.errors import ConflictError, RuleError
 from landfall.models.accounts import User
-from landfall.models.licences import Licence, Suspension
+from landfall.models.licences import Licence, Suspension, SymbolWithdrawal
 from landfall.models.reference import Symbol
 from landfall.schemas.admin_bodies import LicenceBody, RenewalBody, SymbolsBody
 from landfall.services.admin.conflicts import refuse_duplicates
@@ -118,6 +118,10 @@ async def set_symbols(
     added = sorted(set(symbols) - set(licence.symbols))
     removed = sorted(set(licence.symbols) - set(symbols))
     licence.symbols = symbols
+    for symbol in removed:
+        await session.merge(
+            SymbolWithdrawal(licence_id=licence_id, symbol=symbol, withdrawn_at=get_now())
+        )
     for action, changed_symbols in [("symbols_added", added), ("symbols_removed", removed)]:
         if changed_symbols:
             details = {"symbols": changed_symbols}

@@ -2,15 +2,35 @@
 
 from uuid import UUID
 
+from pydantic import TypeAdapter
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from landfall.domain.enums import Topic
 from landfall.errors import ConflictError, NotFoundError
 from landfall.models.receivers import Receiver
+from landfall.schemas.admin import RegisteredReceiver, SearchQuery
 from landfall.schemas.admin_bodies import ReceiverBody
+from landfall.schemas.base import Page
+from landfall.schemas.fields import Code, Name
 from landfall.services.admin.conflicts import refuse_duplicates
+from landfall.services.admin.listing import AscendingKeyset, build_search_condition
 from landfall.services.audit import record_audit_entry
 from landfall.services.changes import publish_change
+
+RECEIVER_KEYSET = AscendingKeyset(
+    (Receiver.name, Receiver.buyer_number), TypeAdapter(tuple[Name, Code])
+)
+
+
+async def search_receivers(session: AsyncSession, query: SearchQuery) -> Page[RegisteredReceiver]:
+    statement = select(Receiver).where(
+        build_search_condition(query.search, Receiver.name, Receiver.buyer_number, Receiver.email)
+    )
+    result = await session.scalars(RECEIVER_KEYSET.restrict_to_page(statement, query))
+    receivers, next_cursor = RECEIVER_KEYSET.split_page(result.all(), query)
+    items = [RegisteredReceiver.model_validate(receiver) for receiver in receivers]
+    return Page(items=items, next_cursor=next_cursor)
 
 
 async def add_receiver(session: AsyncSession, officer_id: UUID, body: ReceiverBody) -> Receiver:

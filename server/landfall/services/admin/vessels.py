@@ -14,6 +14,14 @@ from landfall.services.admin.conflicts import refuse_duplicates
 from landfall.services.admin.licence_changes import lock_licence, record_licence_change
 
 
+async def demote_primary_vessel(session: AsyncSession, licence_id: UUID) -> None:
+    await session.execute(
+        update(Vessel)
+        .where(Vessel.licence_id == licence_id, Vessel.is_primary)
+        .values(is_primary=False, primary_until=get_now())
+    )
+
+
 async def save_vessel(session: AsyncSession, vessel: Vessel, body: VesselBody) -> None:
     conflicts = {
         "uq_vessels_mark": ConflictError(
@@ -24,12 +32,8 @@ async def save_vessel(session: AsyncSession, vessel: Vessel, body: VesselBody) -
         ),
     }
     async with refuse_duplicates(session, conflicts):
-        if body.is_primary and not vessel.is_primary:
-            await session.execute(
-                update(Vessel)
-                .where(Vessel.licence_id == vessel.licence_id, Vessel.is_primary)
-                .values(is_primary=False)
-            )
+        if body.is_primary != vessel.is_primary:
+            await demote_primary_vessel(session, vessel.licence_id)
         vessel.name = body.name
         vessel.mark = body.mark
         vessel.is_primary = body.is_primary
@@ -41,7 +45,7 @@ async def add_vessel(
     session: AsyncSession, officer_id: UUID, licence_id: UUID, body: VesselBody
 ) -> Vessel:
     licence = await lock_licence(session, licence_id, LicenceType.PRIMARY)
-    vessel = Vessel(licence_id=licence_id)
+    vessel = Vessel(licence_id=licence_id, is_primary=False)
     await save_vessel(session, vessel, body)
     await record_licence_change(session, officer_id, licence, "vessel_added", body.model_dump())
     return vessel
@@ -75,7 +79,8 @@ async def remove_vessel(session: AsyncSession, officer_id: UUID, vessel_id: UUID
     """Keep the row for the vessel's trips, and release its mark and tracker for reuse."""
     licence, vessel = await lock_vessel(session, vessel_id)
     details = VesselBody.model_validate(vessel).model_dump()
+    if vessel.is_primary:
+        await demote_primary_vessel(session, licence.id)
     vessel.removed_at = get_now()
-    vessel.is_primary = False
     vessel.tracker_id = None
     await record_licence_change(session, officer_id, licence, "vessel_removed", details)

@@ -1,0 +1,84 @@
+"""Searching and counting licences."""
+
+from datetime import datetime, timedelta
+
+from pydantic import TypeAdapter
+from sqlalchemy import ColumnElement, func, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from landfall.domain.time import get_now, to_brisbane_date
+from landfall.models.accounts import User
+from landfall.models.licences import Licence, Vessel
+from landfall.schemas.admin import LicenceCounts, LicenceFilter, LicenceQuery, LicenceSummary
+from landfall.schemas.base import Page
+from landfall.schemas.fields import Code
+from landfall.services.admin.listing import AscendingKeyset, build_search_condition
+from landfall.services.authorities import list_licences
+from landfall.services.eligibility import is_suspended
+
+EXPIRY_WARNING_PERIOD = timedelta(days=30)
+LICENCE_KEYSET = AscendingKeyset((Licence.number,), TypeAdapter(tuple[Code]))
+VESSEL_SEARCH_TEXT = (
+    select(
+        Vessel.licence_id,
+        func.string_agg(
+            func.concat_ws(" ", Vessel.name, Vessel.mark, Vessel.tracker_id), " "
+        ).label("text"),
+    )
+    .where(Vessel.removed_at.is_(None))
+    .group_by(Vessel.licence_id)
+    .subquery()
+)
+
+
+def build_status_conditions(now: datetime) -> dict[LicenceFilter, ColumnElement[bool]]:
+    today = to_brisbane_date(now)
+    has_suspension = is_suspended(Licence.id, now)
+    is_active = ~has_suspension & (Licence.expiry >= today)
+    return {
+        LicenceFilter.ACTIVE: is_active,
+        LicenceFilter.EXPIRING: is_active & (Licence.expiry <= today + EXPIRY_WARNING_PERIOD),
+        LicenceFilter.SUSPENDED: has_suspension,
+        LicenceFilter.EXPIRED: ~has_suspension & (Licence.expiry < today),
+    }
+
+
+async def count_licences(session: AsyncSession) -> LicenceCounts:
+    counts = [
+        func.count().filter(condition).label(status)
+        for status, condition in build_status_conditions(get_now()).items()
+    ]
+    result = await session.execute(select(*counts).select_from(Licence))
+    return LicenceCounts.model_validate(result.one())
+
+
+async def search_licences(session: AsyncSession, query: LicenceQuery) -> Page[LicenceSummary]:
+    """List by number. The search covers the number, the holder and the vessels."""
+    now = get_now()
+    vessel_name = (
+        select(Vessel.name).where(Vessel.licence_id == Licence.id, Vessel.is_primary)
+    ).scalar_subquery()
+    statement = (
+        select(Licence.id, Licence.number, vessel_name.label("vessel_name"))
+        .join(User, User.id == Licence.holder_user_id)
+        .outerjoin(VESSEL_SEARCH_TEXT, VESSEL_SEARCH_TEXT.c.licence_id == Licence.id)
+        .where(
+            build_search_condition(
+                query.search, Licence.number, User.display_name, VESSEL_SEARCH_TEXT.c.text
+            )
+        )
+    )
+    if query.type:
+        statement = statement.where(Licence.type == query.type)
+    if query.status:
+        statement = statement.where(build_status_conditions(now)[query.status])
+
+    result = await session.execute(LICENCE_KEYSET.restrict_to_page(statement, query))
+    rows, next_cursor = LICENCE_KEYSET.split_page(result.all(), query)
+    licences = await list_licences(session, Licence.id.in_([row.id for row in rows]), now)
+    licences_by_id = {licence.id: licence for licence in licences}
+    items = [
+        LicenceSummary(**dict(licences_by_id[row.id]), primary_vessel_name=row.vessel_name)
+        for row in rows
+    ]
+    return Page(items=items, next_cursor=next_cursor)
