@@ -12,14 +12,18 @@ from landfall.services.mail_queue import send_due_mails
 from landfall.services.smtp import create_smtp_sender
 from tests.support.jobs import build_worker_settings, find_free_port, run_mail_sink
 from tests.support.logbook import (
-    CORAL_TROUT,
-    REDTHROAT_EMPEROR,
     build_disposal_line,
     build_disposal_record,
     create_receiver,
     get_operation_status,
-    lodge_submission,
-    lodge_weight_notice,
+)
+from tests.support.notices import (
+    CORAL_TROUT,
+    REDTHROAT_EMPEROR,
+    build_lines,
+    build_weight_notice,
+    lodge,
+    lodge_notice,
 )
 
 
@@ -28,12 +32,13 @@ async def lodge_disposal(session, fisher_client, active_operation):
     """Return a function that disposes of lines from a landed operation, into an empty queue."""
     await session.execute(delete(QueuedMail))
     await session.commit()
-    weights = {CORAL_TROUT: 200, REDTHROAT_EMPEROR: 60}
-    await lodge_weight_notice(fisher_client, active_operation, weights)
+    lines = build_lines({CORAL_TROUT: 200, REDTHROAT_EMPEROR: 60})
+    await lodge_notice(fisher_client, build_weight_notice(active_operation, lines=lines))
 
     async def lodge_lines(*lines):
         record = build_disposal_record(active_operation, *lines)
-        return await lodge_submission(fisher_client, "/disposal-records", record)
+        await lodge(fisher_client, "/disposal-records", record)
+        return record
 
     return lodge_lines
 
@@ -93,7 +98,7 @@ async def test_pdf_totals_the_weight_and_price_of_the_buyer(session, lodge_dispo
         build_disposal_line(10, "personal_use"),
     )
 
-    assert "210.5 kg\n$7,312.50" in await get_queued_pdf_text(session)
+    assert "Total 210.5 kg $7,312.50" in await get_queued_pdf_text(session)
 
 
 @pytest.mark.parametrize("name", ["<b>Fish</b> &amp; <img src='x'/>", "Nguyễn Hải Seafood"])

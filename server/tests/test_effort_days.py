@@ -5,22 +5,26 @@ import pytest
 from landfall.domain.effort_dates import is_within_operation_dates
 from landfall.domain.time import get_now, to_brisbane_date
 from landfall.models.submissions import Submission
-from tests.support.factories import build_pre_trip_notice
-from tests.support.logbook import CORAL_TROUT, build_effort_day, build_no_fishing_day
+from tests.support.logbook import build_effort_day, build_no_fishing_day, lodge_day
+from tests.support.notices import (
+    CORAL_TROUT,
+    build_weight_notice,
+    close_operation,
+    lodge_notice,
+    start_operation,
+)
 from tests.support.rule_cases import read_rule_cases
 
 
 @pytest.fixture
 async def march_operation(fisher, fisher_client):
     depart_at = "2026-03-10T05:00:00+10:00"
-    notice = build_pre_trip_notice(fisher, departAt=depart_at, submittedAt=depart_at)
-    (await fisher_client.post("/pre-trip-notices", json=notice)).raise_for_status()
-    return notice
+    return await start_operation(fisher_client, fisher, departAt=depart_at, submittedAt=depart_at)
 
 
 async def lodge_days(client, *days):
     for day in days:
-        (await client.post("/effort-days", json=day)).raise_for_status()
+        await lodge_day(client, day)
 
 
 async def get_superseded_id(session, day):
@@ -28,7 +32,7 @@ async def get_superseded_id(session, day):
     return submission.supersedes_id and str(submission.supersedes_id)
 
 
-@pytest.mark.parametrize("case", read_rule_cases("effort-dates"))
+@pytest.mark.parametrize("case", read_rule_cases("effortDates"))
 def test_effort_date_range(case):
     is_allowed = is_within_operation_dates(
         date.fromisoformat(case["date"]),
@@ -136,3 +140,32 @@ async def test_operation_of_another_licence_is_not_found(other_fisher_client, ac
     response = await other_fisher_client.post("/effort-days", json=day)
 
     assert response.status_code == 404
+
+
+async def test_day_after_landing_is_refused(fisher_client, march_operation):
+    notice = build_weight_notice(march_operation, landedAt="2026-03-12T16:00:00+10:00")
+    await lodge_notice(fisher_client, notice)
+    day = build_effort_day(march_operation, date="2026-03-13")
+
+    response = await fisher_client.post("/effort-days", json=day)
+
+    assert response.json()["code"] == "day_outside_operation"
+
+
+async def test_day_of_a_closed_operation_is_a_conflict(fisher_client, active_operation):
+    await lodge_notice(fisher_client, build_weight_notice(active_operation))
+    await close_operation(fisher_client, active_operation)
+
+    response = await fisher_client.post("/effort-days", json=build_effort_day(active_operation))
+
+    assert (response.status_code, response.json()["code"]) == (409, "operation_closed")
+
+
+async def test_day_submitted_before_the_closure_is_flagged_late(fisher_client, active_operation):
+    day = build_effort_day(active_operation)
+    await lodge_notice(fisher_client, build_weight_notice(active_operation))
+    await close_operation(fisher_client, active_operation)
+
+    receipt = await lodge_day(fisher_client, day)
+
+    assert receipt["flags"] == ["received_late"]

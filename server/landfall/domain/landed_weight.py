@@ -1,18 +1,9 @@
 """The weight of each species that a disposal record may assign."""
 
-from collections import defaultdict
-from collections.abc import Iterable
 from decimal import Decimal
 
 # Kilograms by CAAB code.
 SpeciesWeights = dict[str, Decimal]
-
-
-def sum_by_species(lines: Iterable[tuple[str, Decimal]]) -> SpeciesWeights:
-    totals: SpeciesWeights = defaultdict(Decimal)
-    for species, weight_kg in lines:
-        totals[species] += weight_kg
-    return dict(totals)
 
 
 def get_landed_weights(

@@ -13,8 +13,8 @@ from landfall.domain.landed_weight import (
     SpeciesWeights,
     get_landed_weights,
     list_exceeded_species,
-    sum_by_species,
 )
+from landfall.domain.operation_history import sum_weights
 from landfall.errors import ConflictError, RuleError
 from landfall.models.reference import QuotaCategory, Species
 from landfall.models.submissions import Submission
@@ -22,8 +22,9 @@ from landfall.schemas.submission_bodies import DisposalRecordBody
 from landfall.services.disposal.docket import format_weight
 from landfall.services.disposal.mails import enqueue_receiver_mails
 from landfall.services.disposal.receivers import PERSONAL_USE, find_receivers
+from landfall.services.submissions.lookups import get_own_operation
 from landfall.services.submissions.operation_records import (
-    get_open_operation,
+    check_not_closed,
     list_current_submissions,
 )
 from landfall.services.submissions.species import check_species_codes
@@ -39,7 +40,8 @@ class ReportedWeights:
 
 async def check_disposal_record(context: SubmissionContext, body: DisposalRecordBody) -> Acceptance:
     session = context.session
-    operation = await get_open_operation(context, body.operation_id)
+    operation = await get_own_operation(context, body.operation_id)
+    check_not_closed(operation.status)
     if operation.status is not OperationStatus.LANDED:
         message = "Lodge a weight notice for this trip before its disposal record."
         raise ConflictError("operation_not_landed", message)
@@ -90,7 +92,7 @@ async def get_reported_weights(session: AsyncSession, operation_id: UUID) -> Rep
 
 
 def sum_content_lines(submissions: list[Submission], field: str) -> SpeciesWeights:
-    return sum_by_species(
+    return sum_weights(
         (line["species"], Decimal(str(line["weightKg"])))
         for submission in submissions
         for line in submission.content[field]
@@ -101,7 +103,7 @@ def check_disposed_weights(
     body: DisposalRecordBody, reported: ReportedWeights, species_by_code: dict[str, Species]
 ) -> None:
     landed = get_landed_weights(reported.weighed, reported.retained, reported.logged)
-    disposed = sum_by_species((line.species, line.weight_kg) for line in body.lines)
+    disposed = sum_weights((line.species, line.weight_kg) for line in body.lines)
     if exceeded_species := list_exceeded_species(disposed, landed):
         code = exceeded_species[0]
         last_index = max(index for index, line in enumerate(body.lines) if line.species == code)

@@ -3,11 +3,14 @@
 from uuid import UUID
 
 from landfall.domain.effort_dates import is_within_operation_dates
-from landfall.domain.enums import EntityType
+from landfall.domain.enums import EntityType, Flag, OperationStatus
+from landfall.domain.operation_history import derive_state_at
 from landfall.errors import RuleError
 from landfall.schemas.submission_bodies import EffortDayBody
+from landfall.services.submissions.lookups import get_own_operation
+from landfall.services.submissions.notice_history import get_notice_history
 from landfall.services.submissions.operation_records import (
-    get_open_operation,
+    check_not_closed,
     list_current_submissions,
 )
 from landfall.services.submissions.species import check_species_codes
@@ -15,9 +18,13 @@ from landfall.services.submissions.types import Acceptance, SubmissionContext, S
 
 
 async def check_effort_day(context: SubmissionContext, body: EffortDayBody) -> Acceptance:
-    operation = await get_open_operation(context, body.operation_id)
+    operation = await get_own_operation(context, body.operation_id)
+    history = await get_notice_history(context, operation.id)
+    # Another phone may have landed or closed the operation while this day was queued.
+    state = derive_state_at(history.notices, context.submitted_at)
+    check_not_closed(state.status)
     if not is_within_operation_dates(
-        body.date, operation.depart_at, operation.landed_at, context.submitted_at
+        body.date, operation.depart_at, state.landed_at, context.submitted_at
     ):
         raise RuleError("day_outside_operation", "Day outside operation dates", "date")
 
@@ -29,6 +36,7 @@ async def check_effort_day(context: SubmissionContext, body: EffortDayBody) -> A
         raise RuleError("catch_on_no_fishing_day", message, "noFishingReason")
 
     return Acceptance(
+        flags=[Flag.RECEIVED_LATE] if operation.status is OperationStatus.CLOSED else [],
         operation_id=operation.id,
         vessel_id=operation.vessel_id,
         fishery=operation.fishery,

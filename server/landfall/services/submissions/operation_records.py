@@ -1,4 +1,4 @@
-"""Reading the operation that a submission adds to, and its current records."""
+"""What the catch log and the disposal record need to know of an operation."""
 
 from uuid import UUID
 
@@ -7,17 +7,12 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from landfall.domain.enums import EntityType, OperationStatus
 from landfall.errors import ConflictError
-from landfall.models.operations import Operation
 from landfall.models.submissions import Submission
-from landfall.services.submissions.lookups import get_own_operation
-from landfall.services.submissions.types import SubmissionContext
 
 
-async def get_open_operation(context: SubmissionContext, operation_id: UUID) -> Operation:
-    operation = await get_own_operation(context, operation_id)
-    if operation.status is OperationStatus.CLOSED:
+def check_not_closed(status: OperationStatus) -> None:
+    if status is OperationStatus.CLOSED:
         raise ConflictError("operation_closed", "This trip is closed and cannot be changed.")
-    return operation
 
 
 async def list_current_submissions(
