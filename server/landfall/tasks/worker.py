@@ -13,6 +13,8 @@ from landfall.config import WorkerSettings
 from landfall.database import create_database_engine, create_session_factory
 from landfall.services.mail_queue import send_due_mails
 from landfall.services.smtp import create_smtp_sender
+from landfall.services.tracker.faults import update_tracker_faults
+from landfall.services.tracker.pings import delete_expired_pings
 
 # Ticks that queue up behind a stopped worker are dropped after this time.
 TASK_EXPIRY_SECONDS = 60
@@ -46,4 +48,15 @@ def send_mails() -> None:
     run_job(lambda session_factory: send_due_mails(session_factory, create_smtp_sender(settings)))
 
 
-app.add_periodic_task(settings.job_interval_seconds, send_mails.s(), expires=TASK_EXPIRY_SECONDS)
+@app.task
+def check_trackers() -> None:
+    async def check_in_transaction(session_factory: SessionFactory) -> None:
+        async with session_factory.begin() as session:
+            await update_tracker_faults(session, settings.contact_phone)
+            await delete_expired_pings(session)
+
+    run_job(check_in_transaction)
+
+
+for task in (send_mails, check_trackers):
+    app.add_periodic_task(settings.job_interval_seconds, task.s(), expires=TASK_EXPIRY_SECONDS)

@@ -150,6 +150,23 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/manual-position-reports": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Create Manual Position Report */
+        post: operations["create_manual_position_report"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/quota-notices": {
         parameters: {
             query?: never;
@@ -664,6 +681,57 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/tracker/pings": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Create Pings */
+        post: operations["create_pings"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/tracker/{vesselId}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Read Tracker */
+        get: operations["read_tracker"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/officer/trackers": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Read Tracker Board */
+        get: operations["read_tracker_board"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
 }
 export type webhooks = Record<string, never>;
 export interface components {
@@ -965,6 +1033,11 @@ export interface components {
             /** Note */
             note: string | null;
         };
+        /**
+         * FeedState
+         * @enum {string}
+         */
+        FeedState: "running" | "outage" | "recovering";
         /** FisheryRow */
         FisheryRow: {
             /** Code */
@@ -1156,6 +1229,65 @@ export interface components {
             token: string;
             user: components["schemas"]["UserReply"];
         };
+        /** ManualPositionReportBody */
+        ManualPositionReportBody: {
+            /**
+             * Id
+             * Format: uuid
+             * @description Generated on the phone. Sending it again is a replay.
+             */
+            id: string;
+            /**
+             * Submittedat
+             * Format: date-time
+             */
+            submittedAt: string;
+            /**
+             * Vesselid
+             * Format: uuid
+             */
+            vesselId: string;
+            /** Lat */
+            lat: number;
+            /** Lon */
+            lon: number;
+            /**
+             * At
+             * Format: date-time
+             */
+            at: string;
+            /** Note */
+            note?: string | null;
+        };
+        /** ManualReportReply */
+        ManualReportReply: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /** Receiptno */
+            receiptNo: string;
+            /**
+             * Receivedat
+             * Format: date-time
+             */
+            receivedAt: string;
+            state: components["schemas"]["SubmissionState"];
+            /** Flags */
+            flags: components["schemas"]["Flag"][];
+            /**
+             * At
+             * Format: date-time
+             */
+            at: string;
+            /** Lat */
+            lat: number;
+            /** Lon */
+            lon: number;
+            /** Note */
+            note: string | null;
+        };
         /**
          * NoticeKind
          * @enum {string}
@@ -1285,6 +1417,63 @@ export interface components {
             items: components["schemas"]["UserSummary"][];
             /** Nextcursor */
             nextCursor?: string | null;
+        };
+        /** Ping */
+        Ping: {
+            /** Trackerid */
+            trackerId: string;
+            /**
+             * At
+             * Format: date-time
+             */
+            at: string;
+            /** Lat */
+            lat: number;
+            /** Lon */
+            lon: number;
+        };
+        /** PingBatch */
+        PingBatch: {
+            /** Pings */
+            pings: {
+                /** Trackerid */
+                trackerId: string;
+                /**
+                 * At
+                 * Format: date-time
+                 */
+                at: string;
+                /** Lat */
+                lat: number;
+                /** Lon */
+                lon: number;
+            }[];
+        };
+        /** PingBatchReply */
+        PingBatchReply: {
+            /**
+             * Acceptedcount
+             * @description Includes repeats of stored pings.
+             */
+            acceptedCount: number;
+            /** Rejected */
+            rejected: components["schemas"]["RejectedPing"][];
+        };
+        /**
+         * PingPeriod
+         * @description A run of pings at most 30 minutes apart.
+         */
+        PingPeriod: {
+            /**
+             * Firstat
+             * Format: date-time
+             */
+            firstAt: string;
+            /**
+             * Lastat
+             * Format: date-time
+             */
+            lastAt: string;
         };
         /** PreTripNoticeBody */
         PreTripNoticeBody: {
@@ -1570,6 +1759,21 @@ export interface components {
             /** Isactive */
             isActive: boolean;
         };
+        /** RejectedPing */
+        RejectedPing: {
+            /**
+             * Index
+             * @description Zero-based, in `pings`.
+             */
+            index: number;
+            /**
+             * Code
+             * @enum {string}
+             */
+            code: "invalid_ping" | "unknown_tracker" | "future_ping";
+            /** Message */
+            message: string;
+        };
         /** RenewalBody */
         RenewalBody: {
             /**
@@ -1822,6 +2026,103 @@ export interface components {
             /** Handlinginstructions */
             handlingInstructions: string;
         };
+        /**
+         * TrackerBoard
+         * @description Every vessel at sea, worst first, on one page.
+         */
+        TrackerBoard: {
+            /** Items */
+            items: components["schemas"]["TrackerBoardItem"][];
+            /** Nextcursor */
+            nextCursor?: string | null;
+            /**
+             * Checkedat
+             * Format: date-time
+             */
+            checkedAt: string;
+            feedState: components["schemas"]["FeedState"];
+            /** Outagestartedat */
+            outageStartedAt: string | null;
+        };
+        /** TrackerBoardItem */
+        TrackerBoardItem: {
+            /** Trackerid */
+            trackerId: string | null;
+            state: components["schemas"]["TrackerState"];
+            /** Lastpingat */
+            lastPingAt: string | null;
+            /** Lat */
+            lat: number | null;
+            /** Lon */
+            lon: number | null;
+            /**
+             * Isfeedoutage
+             * @description The tracker is silent, and an outage of the whole feed may be the only cause.
+             */
+            isFeedOutage: boolean;
+            vessel: components["schemas"]["VesselSummary"];
+            /**
+             * Operationid
+             * Format: uuid
+             */
+            operationId: string;
+            /** Fishery */
+            fishery: string;
+            /** Fishername */
+            fisherName: string;
+            /** Licencenumber */
+            licenceNumber: string;
+            /** Faultopenedat */
+            faultOpenedAt: string | null;
+            /** Lastmanualreportat */
+            lastManualReportAt: string | null;
+            /** Manualreportdueat */
+            manualReportDueAt: string | null;
+            /** Isoverdue */
+            isOverdue: boolean;
+        };
+        /** TrackerReply */
+        TrackerReply: {
+            /** Trackerid */
+            trackerId: string | null;
+            state: components["schemas"]["TrackerState"];
+            /** Lastpingat */
+            lastPingAt: string | null;
+            /** Lat */
+            lat: number | null;
+            /** Lon */
+            lon: number | null;
+            /**
+             * Isfeedoutage
+             * @description The tracker is silent, and an outage of the whole feed may be the only cause.
+             */
+            isFeedOutage: boolean;
+            /**
+             * Vesselid
+             * Format: uuid
+             */
+            vesselId: string;
+            /**
+             * Checkedat
+             * Format: date-time
+             */
+            checkedAt: string;
+            /**
+             * Pingperiods
+             * @description Of the last 12 hours, oldest first.
+             */
+            pingPeriods: components["schemas"]["PingPeriod"][];
+            /**
+             * Manualreports
+             * @description The latest 50, newest first.
+             */
+            manualReports: components["schemas"]["ManualReportReply"][];
+        };
+        /**
+         * TrackerState
+         * @enum {string}
+         */
+        TrackerState: "reporting" | "delayed" | "not_reporting";
         /** UserReply */
         UserReply: {
             /**
@@ -2163,6 +2464,48 @@ export interface operations {
                     "application/json": {
                         [key: string]: string;
                     };
+                };
+            };
+            /** @description A refusal, with its reason */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorReply"];
+                };
+            };
+        };
+    };
+    create_manual_position_report: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["ManualPositionReportBody"];
+            };
+        };
+        responses: {
+            /** @description A replay: the original receipt */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Receipt"];
+                };
+            };
+            /** @description Successful Response */
+            201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Receipt"];
                 };
             };
             /** @description A refusal, with its reason */
@@ -3328,6 +3671,99 @@ export interface operations {
                 };
                 content: {
                     "application/json": components["schemas"]["Page_OperationReply_"];
+                };
+            };
+            /** @description A refusal, with its reason */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorReply"];
+                };
+            };
+        };
+    };
+    create_pings: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["PingBatch"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["PingBatchReply"];
+                };
+            };
+            /** @description A refusal, with its reason */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorReply"];
+                };
+            };
+        };
+    };
+    read_tracker: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                vesselId: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["TrackerReply"];
+                };
+            };
+            /** @description A refusal, with its reason */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorReply"];
+                };
+            };
+        };
+    };
+    read_tracker_board: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["TrackerBoard"];
                 };
             };
             /** @description A refusal, with its reason */
