@@ -1,12 +1,33 @@
 """Engine and session construction."""
 
-from sqlalchemy import URL, make_url
+from typing import Any
+
+from sqlalchemy import URL, exc, make_url
 from sqlalchemy.ext.asyncio import (
     AsyncEngine,
     AsyncSession,
     async_sessionmaker,
     create_async_engine,
 )
+
+# Below the app's 15 s request timeout, so that the app gets a 503 and not silence.
+POOL_TIMEOUT_SECONDS = 10
+CONNECTION_OPTIONS: dict[str, Any] = {
+    "options": "-c timezone=UTC",
+    "connect_timeout": 5,
+    # A database host that vanishes without closing its connections is noticed within a minute.
+    "keepalives_idle": 30,
+    "keepalives_interval": 10,
+    "keepalives_count": 3,
+    "tcp_user_timeout": 60_000,
+}
+# A lost connection also makes SQLAlchemy replace every other connection of the pool.
+DATABASE_OUTAGE_ERRORS = (exc.OperationalError, exc.InterfaceError, exc.TimeoutError)
+
+
+def build_libpq_url(database_url: str) -> str:
+    """Return `database_url` with no driver name, as psycopg itself takes it."""
+    return make_url(database_url).set(drivername="postgresql").render_as_string(hide_password=False)
 
 
 def build_driver_url(database_url: str) -> URL:
@@ -19,9 +40,10 @@ def create_database_engine(database_url: str, pool_size: int = 2) -> AsyncEngine
         build_driver_url(database_url),
         pool_size=pool_size,
         max_overflow=0,
+        pool_timeout=POOL_TIMEOUT_SECONDS,
         # Bound values include positions and password hashes, which must stay out of logs.
         hide_parameters=True,
-        connect_args={"options": "-c timezone=UTC"},
+        connect_args=CONNECTION_OPTIONS,
     )
 
 

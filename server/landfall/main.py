@@ -1,5 +1,6 @@
 """The API application. Serve it with `uvicorn landfall.main:create_app --factory`."""
 
+import asyncio
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
@@ -13,6 +14,7 @@ from landfall.routes import list_routers
 from landfall.routes.error_handlers import add_error_handlers
 from landfall.routes.middleware import ReplyHeadersMiddleware
 from landfall.schemas.base import ErrorReply
+from landfall.services.change_listener import ChangeListener
 
 
 @asynccontextmanager
@@ -21,7 +23,11 @@ async def manage_resources(app: FastAPI) -> AsyncIterator[None]:
     engine = create_database_engine(settings.database_url, settings.database_pool_size)
     app.state.settings = settings
     app.state.session_factory = create_session_factory(engine)
+    app.state.change_listener = ChangeListener(settings.database_url)
+    listener_task = asyncio.create_task(app.state.change_listener.listen_until_cancelled())
     yield
+    listener_task.cancel()
+    await asyncio.wait([listener_task])
     await engine.dispose()
 
 

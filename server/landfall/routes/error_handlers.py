@@ -1,5 +1,6 @@
 """Turning exceptions into the API's one error body."""
 
+import logging
 from http import HTTPStatus
 
 from fastapi import FastAPI, Request
@@ -7,8 +8,11 @@ from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
 from starlette.exceptions import HTTPException
 
+from landfall.database import DATABASE_OUTAGE_ERRORS
 from landfall.errors import ApiError
 from landfall.schemas.base import ErrorReply
+
+logger = logging.getLogger(__name__)
 
 
 def build_error_response(
@@ -41,3 +45,17 @@ def add_error_handlers(app: FastAPI) -> None:
     async def handle_http_exception(_request: Request, error: HTTPException) -> JSONResponse:
         code = HTTPStatus(error.status_code).name.lower()
         return build_error_response(error.status_code, code, error.detail)
+
+    async def handle_database_outage(_request: Request, error: Exception) -> JSONResponse:
+        logger.warning("The database is unavailable: %s", error)
+        message = "Fisheries' server is busy or unavailable. Try again shortly."
+        return build_error_response(HTTPStatus.SERVICE_UNAVAILABLE, "service_unavailable", message)
+
+    for error_class in DATABASE_OUTAGE_ERRORS:
+        app.add_exception_handler(error_class, handle_database_outage)
+
+    # Starlette raises the exception again after the reply, so the server still logs it.
+    @app.exception_handler(Exception)
+    async def handle_unexpected_error(_request: Request, _error: Exception) -> JSONResponse:
+        message = "Something went wrong on Fisheries' server. Try again shortly."
+        return build_error_response(HTTPStatus.INTERNAL_SERVER_ERROR, "server_error", message)

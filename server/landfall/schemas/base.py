@@ -18,6 +18,8 @@ class Schema(BaseModel):
         from_attributes=True,
         str_strip_whitespace=True,
         allow_inf_nan=False,
+        # A logged validation error must not quote a password or a position.
+        hide_input_in_errors=True,
     )
 
 

@@ -1,14 +1,15 @@
 """Publishing the changes that live updates are made from."""
 
-import json
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from landfall.domain.enums import Topic
+from landfall.schemas.live import Change
 
 CHANGE_CHANNEL = "landfall_changes"
+NOTIFY_CHANGE = select(func.pg_notify(CHANGE_CHANNEL, bindparam("payload")))
 
 
 async def publish_change(
@@ -21,5 +22,5 @@ async def publish_change(
 
     With neither id, every user is told. PostgreSQL delivers the message only on commit.
     """
-    change = {"topics": topics, "licenceId": licence_id, "userId": user_id}
-    await session.execute(select(func.pg_notify(CHANGE_CHANNEL, json.dumps(change, default=str))))
+    change = Change(topics=topics, licence_id=licence_id, user_id=user_id)
+    await session.execute(NOTIFY_CHANGE, {"payload": change.model_dump_json()})

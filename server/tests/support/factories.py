@@ -1,6 +1,6 @@
 """Test data. Each call creates records of its own, so tests share one database."""
 
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from datetime import UTC, date, datetime
 from uuid import uuid4
 
@@ -81,6 +81,14 @@ async def create_fisher(session, symbols=("L2", "RQ", "SM", "T1", "C1", "N11", "
         vessel=await create_vessel(session, primary, "Coral Dawn", is_primary=True),
         tender=await create_vessel(session, primary, "Dory 1", is_primary=False),
     )
+
+
+async def create_colleague(session, fisher):
+    """Return another fisher who works under the primary licence of `fisher`."""
+    user = await create_user(session, display_name="Test colleague")
+    fisher_licence = await create_licence(session, user, LicenceType.FISHER)
+    await create_association(session, fisher_licence, fisher.primary_licence)
+    return replace(fisher, user=user, fisher_licence=fisher_licence)
 
 
 def build_body(**fields):
