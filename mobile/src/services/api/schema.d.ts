@@ -681,6 +681,75 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/tep-reports": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Create Tep Report */
+        post: operations["create_tep_report"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/tep/species": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List Tep Species */
+        get: operations["list_tep_species"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/tep/photos/{photo_id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get Tep Photo */
+        get: operations["get_tep_photo"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/officer/tep/species/{species_id}/photo": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Upload Tep Photo */
+        post: operations["upload_tep_photo"];
+        /** Remove Tep Photo */
+        delete: operations["remove_tep_photo"];
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/tracker/pings": {
         parameters: {
             query?: never;
@@ -858,6 +927,15 @@ export interface components {
             association: components["schemas"]["AssociationReply"] | null;
             /** Vessels */
             vessels: components["schemas"]["VesselReply"][];
+        };
+        /** Body_upload_tep_photo */
+        Body_upload_tep_photo: {
+            /**
+             * File
+             * Format: binary
+             * @description A JPEG, PNG or WebP image of up to 10 MB.
+             */
+            file: string;
         };
         /** CatchLine */
         CatchLine: {
@@ -1408,6 +1486,13 @@ export interface components {
         Page_SubmissionReply_: {
             /** Items */
             items: components["schemas"]["SubmissionReply"][];
+            /** Nextcursor */
+            nextCursor?: string | null;
+        };
+        /** Page[TepSpeciesReply] */
+        Page_TepSpeciesReply_: {
+            /** Items */
+            items: components["schemas"]["TepSpeciesReply"][];
             /** Nextcursor */
             nextCursor?: string | null;
         };
@@ -2004,6 +2089,81 @@ export interface components {
         SymbolsBody: {
             /** Symbols */
             symbols: string[];
+        };
+        /**
+         * TepCondition
+         * @enum {string}
+         */
+        TepCondition: "alive" | "injured" | "dead";
+        /**
+         * TepInteraction
+         * @enum {string}
+         */
+        TepInteraction: "caught" | "entangled" | "struck" | "observed";
+        /**
+         * TepReportBody
+         * @description `speciesId` is null when the fisher is sure only of the `group`.
+         */
+        TepReportBody: {
+            /**
+             * Id
+             * Format: uuid
+             * @description Generated on the phone. Sending it again is a replay.
+             */
+            id: string;
+            /**
+             * Submittedat
+             * Format: date-time
+             */
+            submittedAt: string;
+            /** Operationid */
+            operationId?: string | null;
+            /** Speciesid */
+            speciesId?: string | null;
+            /** Group */
+            group?: string | null;
+            /** Count */
+            count: number;
+            interaction: components["schemas"]["TepInteraction"];
+            condition: components["schemas"]["TepCondition"];
+            /** Lat */
+            lat: number;
+            /** Lon */
+            lon: number;
+            /**
+             * At
+             * Format: date-time
+             */
+            at: string;
+        };
+        /** TepSpeciesReply */
+        TepSpeciesReply: {
+            /**
+             * Id
+             * @description A CAAB code.
+             */
+            id: string;
+            /** Commonname */
+            commonName: string;
+            /** Scientificname */
+            scientificName: string;
+            /** Group */
+            group: string;
+            /**
+             * Status
+             * @description The protection status, in words.
+             */
+            status: string;
+            /**
+             * Features
+             * @description The identifying features, as sentences.
+             */
+            features: string;
+            /**
+             * Imageurl
+             * @description The path of an officer's photo on this API. Null if the species has none.
+             */
+            imageUrl: string | null;
         };
         /** TepSpeciesRow */
         TepSpeciesRow: {
@@ -3671,6 +3831,174 @@ export interface operations {
                 };
                 content: {
                     "application/json": components["schemas"]["Page_OperationReply_"];
+                };
+            };
+            /** @description A refusal, with its reason */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorReply"];
+                };
+            };
+        };
+    };
+    create_tep_report: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["TepReportBody"];
+            };
+        };
+        responses: {
+            /** @description A replay: the original receipt */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Receipt"];
+                };
+            };
+            /** @description Successful Response */
+            201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Receipt"];
+                };
+            };
+            /** @description A refusal, with its reason */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorReply"];
+                };
+            };
+        };
+    };
+    list_tep_species: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Page_TepSpeciesReply_"];
+                };
+            };
+            /** @description A refusal, with its reason */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorReply"];
+                };
+            };
+        };
+    };
+    get_tep_photo: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                photo_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "image/jpeg": string;
+                };
+            };
+            /** @description A refusal, with its reason */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "image/jpeg": components["schemas"]["ErrorReply"];
+                };
+            };
+        };
+    };
+    upload_tep_photo: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                species_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "multipart/form-data": components["schemas"]["Body_upload_tep_photo"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["TepSpeciesReply"];
+                };
+            };
+            /** @description A refusal, with its reason */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorReply"];
+                };
+            };
+        };
+    };
+    remove_tep_photo: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                species_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["TepSpeciesReply"];
                 };
             };
             /** @description A refusal, with its reason */

@@ -1,0 +1,62 @@
+"""The report of an interaction with a threatened, endangered or protected (TEP) animal."""
+
+from uuid import UUID
+
+from sqlalchemy import exists, select
+
+from landfall.domain.enums import EntityType
+from landfall.errors import ConflictError, RuleError
+from landfall.models.reference import TepSpecies
+from landfall.models.submissions import Submission
+from landfall.schemas.submission_bodies import TepReportBody
+from landfall.services.submissions.intake import MAX_CLOCK_SKEW
+from landfall.services.submissions.lookups import get_own_operation
+from landfall.services.submissions.types import Acceptance, SubmissionContext, SubmissionType
+
+
+async def check_tep_report(context: SubmissionContext, body: TepReportBody) -> Acceptance:
+    # Both times are from the phone, so a fast clock is flagged and not refused.
+    if body.at - body.submitted_at > MAX_CLOCK_SKEW:
+        raise RuleError("time_in_future", "The time cannot be in the future.", "at")
+    derived_content = {"group": await get_animal_group(context, body), "locked": True}
+    if body.operation_id is None:
+        return Acceptance(derived_content=derived_content)
+
+    operation = await get_own_operation(context, body.operation_id)
+    await check_open_at_submission(context, operation.id)
+    return Acceptance(
+        operation_id=operation.id,
+        vessel_id=operation.vessel_id,
+        fishery=operation.fishery,
+        derived_content=derived_content,
+    )
+
+
+async def get_animal_group(context: SubmissionContext, body: TepReportBody) -> str:
+    if body.species_id is not None:
+        species = await context.session.get(TepSpecies, body.species_id)
+        if species is None:
+            message = "That animal is not in the species guide."
+            raise RuleError("unknown_species", message, "speciesId")
+        return species.group
+
+    is_known_group = exists().where(TepSpecies.group == body.group)
+    if body.group is None or not await context.session.scalar(select(is_known_group)):
+        message = "Choose the species, or the kind of animal if you are not sure."
+        raise RuleError("species_required", message, "speciesId")
+    return body.group
+
+
+async def check_open_at_submission(context: SubmissionContext, operation_id: UUID) -> None:
+    """Accept a report that was submitted before the operation closed, however late it arrives."""
+    was_closed = exists().where(
+        Submission.operation_id == operation_id,
+        Submission.entity_type == EntityType.DISPOSAL_RECORD,
+        Submission.submitted_at < context.submitted_at,
+    )
+    if await context.session.scalar(select(was_closed)):
+        message = "That trip is closed. Send this report without a trip."
+        raise ConflictError("operation_closed", message, "operationId")
+
+
+TEP_REPORT = SubmissionType(EntityType.TEP_REPORT, check_tep_report)
