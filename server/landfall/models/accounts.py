@@ -1,4 +1,4 @@
-"""Users and their sign-in sessions."""
+"""Users, their sessions and codes, and the attempts that rate limits count."""
 
 from datetime import datetime
 from uuid import UUID, uuid4
@@ -6,7 +6,7 @@ from uuid import UUID, uuid4
 from sqlalchemy import ForeignKey
 from sqlalchemy.orm import Mapped, mapped_column
 
-from landfall.domain.accounts import AccountStatus
+from landfall.domain.accounts import AccountStatus, LimitedAction
 from landfall.domain.enums import Role
 from landfall.models.base import Base
 
@@ -38,3 +38,25 @@ class UserSession(Base):
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), index=True)
     created_at: Mapped[datetime]
     last_used_at: Mapped[datetime]
+
+
+class AccountCode(Base):
+    """An emailed single-use code that lets its user set a password."""
+
+    __tablename__ = "account_codes"
+
+    code_hash: Mapped[str] = mapped_column(primary_key=True)
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), index=True)
+    expires_at: Mapped[datetime]
+
+
+class CountedAttempt(Base):
+    """An attempt that counts towards a rate limit. `email` need not belong to an account."""
+
+    __tablename__ = "counted_attempts"
+
+    id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
+    action: Mapped[LimitedAction]
+    email: Mapped[str] = mapped_column(index=True)
+    source: Mapped[str] = mapped_column(index=True)
+    at: Mapped[datetime] = mapped_column(index=True)

@@ -12,6 +12,7 @@ from landfall.schemas.auth import NewPassword
 from landfall.schemas.authorities import LicenceReply
 from landfall.schemas.base import Schema
 from landfall.schemas.fields import STORABLE_TEXT_PATTERN, Email, Name
+from landfall.schemas.paging import MAX_PAGE_SIZE
 
 
 class OfficerCredentials(Schema):
@@ -33,7 +34,7 @@ class UserQuery(Schema):
     search: Annotated[str, StringConstraints(max_length=254, pattern=STORABLE_TEXT_PATTERN)] = ""
     role: Role | None = None
     cursor: UUID | None = None
-    limit: int = Field(default=50, ge=1, le=200)
+    limit: int = Field(default=50, ge=1, le=MAX_PAGE_SIZE)
 
 
 class UserSummary(Schema):

@@ -3,21 +3,44 @@
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from landfall.domain.accounts import LimitedAction
 from landfall.domain.enums import LicenceType
 from landfall.errors import AuthenticationError
 from landfall.models.accounts import User
 from landfall.schemas.auth import LoginBody, LoginReply, UserReply
 from landfall.services.authorities import get_authorities
 from landfall.services.passwords import verify_password
+from landfall.services.rate_limits import Attempt, count_attempt, enforce_rate_limit
 from landfall.services.sessions import create_session_token
 
 
-async def log_in(session: AsyncSession, body: LoginBody, secret_key: str) -> LoginReply:
-    user = await session.scalar(select(User).where(User.email == body.email, User.is_active))
+async def find_active_user(session: AsyncSession, email: str) -> User | None:
+    return await session.scalar(select(User).where(User.email == email, User.is_active))
+
+
+async def verify_password_attempt(
+    session: AsyncSession, attempt: Attempt, password: str, password_hash: str | None
+) -> bool:
+    """Return whether `password` is right, and count the attempt if it is not."""
+    await enforce_rate_limit(session, attempt)
     # Returns the connection to the pool for the duration of the hash.
     await session.commit()
-    is_password_correct = await verify_password(body.password, user.password_hash if user else None)
-    if user is None or not is_password_correct:
+    is_correct = await verify_password(password, password_hash)
+    # Checked again, since parallel guesses all pass the first check before any is counted.
+    await enforce_rate_limit(session, attempt)
+    if not is_correct:
+        await count_attempt(session, attempt)
+    return is_correct
+
+
+async def log_in(
+    session: AsyncSession, body: LoginBody, source: str, secret_key: str
+) -> LoginReply:
+    user = await find_active_user(session, body.email)
+    attempt = Attempt(LimitedAction.LOGIN, body.email, source)
+    password_hash = user.password_hash if user else None
+    is_correct = await verify_password_attempt(session, attempt, body.password, password_hash)
+    if user is None or not is_correct:
         raise AuthenticationError("invalid_credentials", "That email or password is not right.")
     return await start_session(session, user, secret_key)
 

@@ -1,5 +1,6 @@
 """Session tokens: revocable, and valid for 30 days after their last use."""
 
+from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import timedelta
 from uuid import UUID
@@ -8,10 +9,11 @@ from jose import JWTError, jwt
 from sqlalchemy import bindparam, delete, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from landfall.domain.enums import Role
+from landfall.domain.enums import Role, Topic
 from landfall.domain.time import get_now
 from landfall.errors import AuthenticationError
 from landfall.models.accounts import User, UserSession
+from landfall.services.changes import publish_change
 
 SESSION_LIFETIME = timedelta(days=30)
 # Bounds renewal to one write an hour for each session.
@@ -65,3 +67,24 @@ async def authenticate_token(session: AsyncSession, token: str, secret_key: str)
 
 async def revoke_session(session: AsyncSession, session_id: UUID) -> None:
     await session.execute(delete(UserSession).where(UserSession.id == session_id))
+
+
+async def revoke_user_sessions(
+    session: AsyncSession, user_id: UUID, kept_session_id: UUID | None = None
+) -> None:
+    await session.execute(
+        delete(UserSession).where(UserSession.user_id == user_id, UserSession.id != kept_session_id)
+    )
+    # A connected phone refetches, gets a 401 and returns to sign-in at once.
+    await publish_change(session, [Topic.AUTHORITIES], None, user_id)
+
+
+async def list_user_sessions(session: AsyncSession, user_id: UUID) -> Sequence[UserSession]:
+    """Return the unexpired sessions of `user_id`, most recently used first."""
+    user_sessions = await session.scalars(
+        select(UserSession)
+        .where(UserSession.user_id == user_id)
+        .where(UserSession.last_used_at >= get_now() - SESSION_LIFETIME)
+        .order_by(UserSession.last_used_at.desc())
+    )
+    return user_sessions.all()

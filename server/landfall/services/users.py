@@ -12,6 +12,7 @@ from landfall.models.accounts import User
 from landfall.models.licences import Licence
 from landfall.schemas.base import Page
 from landfall.schemas.users import CreateUserBody, OfficerCredentials, UserQuery, UserSummary
+from landfall.services.account_codes import send_invitation
 from landfall.services.audit import record_audit_entry
 from landfall.services.changes import publish_change
 from landfall.services.passwords import hash_password
@@ -19,6 +20,17 @@ from landfall.services.passwords import hash_password
 
 def build_email_taken_error() -> ConflictError:
     return ConflictError("email_taken", "Someone already has an account with this email.", "email")
+
+
+async def record_user_change(
+    session: AsyncSession,
+    officer_id: UUID,
+    action: str,
+    user: User,
+    details: dict[str, str] | None = None,
+) -> None:
+    record_audit_entry(session, officer_id, action, user.email, details=details)
+    await publish_change(session, [Topic.AUTHORITIES], None, user.id)
 
 
 async def insert_user(
@@ -44,10 +56,11 @@ async def create_officer(session: AsyncSession, credentials: OfficerCredentials)
 
 
 async def create_user(session: AsyncSession, officer_id: UUID, body: CreateUserBody) -> User:
+    """Create an account with no password, and mail its invitation."""
     user = await insert_user(session, body)
+    send_invitation(session, user)
     details = {"name": user.display_name, "role": user.role}
-    record_audit_entry(session, officer_id, "user_created", user.email, details=details)
-    await publish_change(session, [Topic.AUTHORITIES], None, user.id)
+    await record_user_change(session, officer_id, "user_created", user, details)
     return user
 
 

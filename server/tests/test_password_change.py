@@ -1,0 +1,53 @@
+import pytest
+
+from landfall.services.rate_limits import ATTEMPT_LIMIT
+from tests.support.accounts import (
+    NEW_PASSWORD,
+    PASSWORD,
+    create_user_with_password,
+    is_signed_in,
+    post_login,
+)
+
+
+@pytest.fixture
+async def user(session):
+    return await create_user_with_password(session)
+
+
+@pytest.fixture
+async def client(create_client, user):
+    return await create_client(user)
+
+
+async def put_password(client, current_password=PASSWORD):
+    body = {"currentPassword": current_password, "newPassword": NEW_PASSWORD}
+    return await client.put("/auth/password", json=body)
+
+
+async def test_new_password_signs_in(client, user):
+    await put_password(client)
+
+    assert (await post_login(client, user.email, NEW_PASSWORD)).status_code == 200
+
+
+async def test_only_the_calling_phone_stays_signed_in(client, user, create_client):
+    other_client = await create_client(user)
+
+    await put_password(client)
+
+    assert (await is_signed_in(client), await is_signed_in(other_client)) == (True, False)
+
+
+async def test_wrong_current_password_is_a_field_error_and_not_a_401(client):
+    response = await put_password(client, "wrong")
+
+    assert response.status_code == 422
+    assert list(response.json()["fieldErrors"]) == ["currentPassword"]
+
+
+async def test_guesses_at_the_current_password_are_limited(client):
+    for _ in range(ATTEMPT_LIMIT):
+        await put_password(client, "wrong")
+
+    assert (await put_password(client)).status_code == 429
