@@ -1,0 +1,1 @@
+"""Development and test tooling around the server. Run it with PYTHONPATH=server:dev."""
