@@ -27,7 +27,8 @@ function buildScreenshotProject(name, textScale, variants) {
 module.exports = defineConfig({
   globalSetup: './e2e/support/globalSetup.js',
   forbidOnly: Boolean(process.env.CI),
-  workers: process.env.CI ? 2 : 1,
+  // Tests share the server's mail queue and the officers' inbox.
+  workers: 1,
   timeout: 120_000,
   expect: { timeout: 15_000 },
   reporter: 'list',

@@ -10,13 +10,18 @@ import { concurrently } from 'concurrently';
 import {
   LOOPBACK_HOST,
   PYTHON_PATH,
+  REDIS_URL,
   STATE_DIRECTORY,
+  WORKER_COMMAND,
   buildApiCommand,
+  buildJobSettings,
+  buildMailSinkCommand,
   buildPythonCommand,
   buildServerEnvironment,
 } from './support/commands.cjs';
-import { generateSecret, probePort } from './support/processes.cjs';
+import { findFreePort, generateSecret, isPortOpen, probePort } from './support/processes.cjs';
 
+const DEFAULT_REDIS_PORT = 6379;
 const {
   // Every interface, so that a phone on the same network reaches the API.
   API_HOST = '0.0.0.0',
@@ -56,9 +61,20 @@ function formatShellCommand(command) {
   return `exec ${command.map((word) => JSON.stringify(word)).join(' ')}`;
 }
 
-function listServerProcesses(env) {
+function isRedisReachable() {
+  const { hostname, port } = new URL(REDIS_URL);
+  return isPortOpen(Number(port || DEFAULT_REDIS_PORT), hostname);
+}
+
+async function listServerProcesses(env) {
   const reloadOptions = ['--reload', '--reload-dir', 'server/landfall'];
   const commandByName = { api: buildApiCommand(API_HOST, API_PORT, ...reloadOptions) };
+  if (await isRedisReachable()) {
+    commandByName.jobs = WORKER_COMMAND;
+    commandByName.mail = buildMailSinkCommand(env.SMTP_PORT, path.join(STATE_DIRECTORY, 'mail'));
+  } else {
+    console.warn('Redis is not reachable, so no mail is sent. Start it, or set REDIS_URL.');
+  }
   return Object.entries(commandByName).map(([name, command]) => ({
     name,
     command: formatShellCommand(command),
@@ -84,7 +100,11 @@ const { values: options } = parseArgs({
 if (!existsSync(PYTHON_PATH)) {
   exitWithMessage("server/.venv is missing. Install the server's packages as the README says.");
 }
-const env = buildServerEnvironment({ ...loadSecrets(), DATABASE_URL });
+const env = buildServerEnvironment({
+  ...loadSecrets(),
+  ...buildJobSettings(DATABASE_URL, await findFreePort()),
+  DATABASE_URL,
+});
 
 if (!options.reset) await requireFreePort('API_PORT', API_PORT, API_HOST);
 if (options.reset) runPythonOrExit(env, 'devserver.database', 'drop');
@@ -92,7 +112,7 @@ runPythonOrExit(env, 'devserver.database', 'prepare');
 runPythonOrExit(env, 'devserver.seed');
 if (options.reset) process.exit();
 
-const processes = listServerProcesses(env);
+const processes = await listServerProcesses(env);
 console.log(`API     http://localhost:${API_PORT} (reference at /docs)`);
 if (!options['no-app']) {
   await requireFreePort('APP_PORT', APP_PORT, API_HOST);

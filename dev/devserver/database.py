@@ -62,7 +62,7 @@ def prepare_database() -> None:
 if __name__ == "__main__":
     actions = {"prepare": prepare_database, "drop": drop_database}
     parser = argparse.ArgumentParser(
-        description="`prepare` creates the database if absent, migrates it and loads reference data."
+        description="`prepare` creates it if absent, migrates it and loads reference data."
     )
     parser.add_argument("action", choices=actions)
     actions[parser.parse_args().action]()

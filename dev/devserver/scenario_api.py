@@ -1,4 +1,4 @@
-"""Builds test data on request, in the database at DATABASE_URL.
+"""Builds test data on request, in the database at DATABASE_URL, and reads saved mail.
 
 It is a process of its own because backdating moves the clock of the whole process.
 """
@@ -6,10 +6,12 @@ It is a process of its own because backdating moves the clock of the whole proce
 import asyncio
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
+from pathlib import Path
 from typing import Any
 
 from fastapi import FastAPI
 
+from devserver.saved_mail import read_saved_mail
 from devserver.seed.scenarios import create_unique_account, read_logins, seed_once
 from devserver.seed.seeder import open_seeder
 
@@ -39,3 +41,8 @@ async def seed_fleet() -> dict[str, Any]:
     async with clock_lock:
         await seed_once(app.state.seeder)
     return read_logins()
+
+
+@app.get("/mails")
+def list_mails(directory: Path) -> list[dict[str, Any]]:
+    return [read_saved_mail(path) for path in sorted(directory.glob("*.eml"))]

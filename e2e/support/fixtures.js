@@ -1,6 +1,8 @@
 /** The `test` and `expect` that every browser test imports. */
 import { test as baseTest, expect } from '@playwright/test';
+import { waitUntil } from '../../scripts/support/processes.cjs';
 import { createAccount, seedFleet, startTestBackend } from '../../scripts/support/testBackend.cjs';
+import { startTestJobs } from '../../scripts/support/testJobs.cjs';
 import { createApiClient } from './apiClient';
 import { logInOnPage } from './logIn';
 import { createNetworkSwitch } from './network';
@@ -66,6 +68,20 @@ export const test = baseTest.extend({
 
   /** The logins of the seeded fleet. Tests share its records, so they only read them. */
   seededAccounts: [async ({ backend }, provide) => provide(await seedFleet(backend)), SLOW_FIXTURE],
+
+  /** Runs the job worker and the mail sink for the duration of the test. */
+  mailbox: [
+    async ({ backend }, provide) => {
+      const { listMails, stop } = await startTestJobs(backend);
+      await provide({
+        listMails,
+        waitForMail: (isExpectedMail) =>
+          waitUntil('the mail arrives', async () => (await listMails()).findLast(isExpectedMail)),
+      });
+      await stop();
+    },
+    SLOW_FIXTURE,
+  ],
 
   trackerApi: async ({ backend }, provide) => {
     await provide(

@@ -65,23 +65,24 @@ async function startTestBackend({
   }
 }
 
-async function postScenario(backend, path) {
+async function requestScenario(backend, method, path) {
   const response = await fetch(backend.scenarioUrl + path, {
-    method: 'POST',
+    method,
     headers: { Connection: 'close' },
   });
-  if (!response.ok) throw new Error(`POST ${path} returned ${response.status}. See the log above.`);
+  if (!response.ok)
+    throw new Error(`${method} ${path} returned ${response.status}. See the log above.`);
   return response.json();
 }
 
 /** Creates a new user in the state of `accountKey`, a key of dev/accounts.json. */
 function createAccount(backend, accountKey) {
-  return postScenario(backend, `/accounts/${accountKey}`);
+  return requestScenario(backend, 'POST', `/accounts/${accountKey}`);
 }
 
 /** Seeds the dev fleet if it is absent, and returns the content of dev/accounts.json. */
 function seedFleet(backend) {
-  return postScenario(backend, '/fleet');
+  return requestScenario(backend, 'POST', '/fleet');
 }
 
-module.exports = { createAccount, seedFleet, startTestBackend };
+module.exports = { createAccount, requestScenario, seedFleet, startTestBackend };

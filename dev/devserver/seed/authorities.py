@@ -1,28 +1,36 @@
-"""Licences, vessels, quota units and the register of receivers."""
+"""Licences, vessels, quota units and receivers, issued through the officers' services."""
 
 from dataclasses import dataclass
 from datetime import timedelta
-from uuid import UUID, uuid4
+from uuid import UUID
 
-from sqlalchemy.dialects.postgresql import insert
+import time_machine
+from sqlalchemy.ext.asyncio import AsyncSession
 
 from devserver.seed.boats import Boat
 from devserver.seed.dates import get_past_instant, get_season_start
 from devserver.seed.seeder import Seeder
 from devserver.seed.users import Account
 from landfall.domain.enums import LicenceType
-from landfall.models.licences import Association, Licence, Vessel
-from landfall.models.quota import QuotaUnit
+from landfall.domain.time import get_now, to_brisbane_date
 from landfall.models.receivers import Receiver
 from landfall.models.reference import QuotaCategory
+from landfall.schemas.admin_bodies import AllocationBody, LicenceBody, ReceiverBody, VesselBody
+from landfall.services.admin.allocations import allocate_quota
+from landfall.services.admin.associations import associate_licences
+from landfall.services.admin.licences import issue_licence
+from landfall.services.admin.receivers import add_receiver
+from landfall.services.admin.vessels import add_vessel
 
+# Before the start of the previous season, on any day of the year.
+REGISTRATION_AGE_DAYS = 800
 RECEIVER_NAME_BY_BUYER_NUMBER = {
     "B1021": "Trinity Inlet Live Seafood",
     "B1042": "Edgecumbe Bay Fish Traders",
     "B1187": "Pioneer Wharf Seafoods",
-    "B1263": "Port Curtis Crab and Fish",
+    "B1263": "Curtis Coast Crab and Fish",
     "B1310": "Sandy Strait Fishers Co-op",
-    "B1455": "Point Cartwright Prawn Market",
+    "B1455": "Cartwright Prawn Market",
 }
 
 
@@ -34,75 +42,77 @@ class Skipper:
     primary_vessel_id: UUID
 
 
-async def register_receivers(seeder: Seeder) -> None:
-    rows = [
-        {"buyer_number": number, "name": name, "email": f"{name.split()[0].lower()}@example.com"}
-        for number, name in RECEIVER_NAME_BY_BUYER_NUMBER.items()
-    ]
-    async with seeder.session_factory.begin() as session:
-        await session.execute(insert(Receiver).on_conflict_do_nothing(), rows)
+def backdate_to_registration() -> time_machine.travel:
+    return time_machine.travel(get_past_instant(days=REGISTRATION_AGE_DAYS).timestamp())
 
 
-async def issue_fisher_licence(seeder: Seeder, account: Account, serial_number: int) -> UUID:
-    licence = Licence(
-        id=uuid4(),
-        number=f"CFL-20{serial_number}",
+async def register_receivers(seeder: Seeder, officer: Account) -> None:
+    with backdate_to_registration():
+        async with seeder.session_factory.begin() as session:
+            for number, name in RECEIVER_NAME_BY_BUYER_NUMBER.items():
+                if await session.get(Receiver, number) is None:
+                    email = f"{name.split()[0].lower()}@example.com"
+                    body = ReceiverBody(buyer_number=number, name=name, email=email)
+                    await add_receiver(session, officer.user_id, body)
+
+
+async def issue_fisher_licence(
+    seeder: Seeder, officer: Account, holder: Account, serial_number: int
+) -> UUID:
+    body = LicenceBody(
         type=LicenceType.FISHER,
-        holder_user_id=account.user_id,
-        expiry=get_past_instant(days=-320).date(),
+        number=f"CFL-20{serial_number}",
+        holder_user_id=holder.user_id,
+        expiry=to_brisbane_date(get_now() + timedelta(days=320)),
     )
-    async with seeder.session_factory.begin() as session:
-        session.add(licence)
-    return licence.id
+    with backdate_to_registration():
+        async with seeder.session_factory.begin() as session:
+            return (await issue_licence(session, officer.user_id, body)).id
 
 
-async def issue_authorities(seeder: Seeder, account: Account, boat: Boat) -> Skipper:
-    fisher_licence_id = await issue_fisher_licence(seeder, account, boat.serial_number)
-    licence = Licence(
-        id=uuid4(),
-        number=f"PCFL-40{boat.serial_number}",
+def build_vessel_body(boat: Boat, vessel_index: int) -> VesselBody:
+    is_primary = vessel_index == 0
+    mark = f"FQ{boat.serial_number}"
+    return VesselBody(
+        name=boat.name if is_primary else f"Dory {vessel_index}",
+        mark=mark if is_primary else f"{mark}-{vessel_index}",
+        is_primary=is_primary,
+        tracker_id=boat.get_tracker_id(vessel_index),
+    )
+
+
+async def allocate_two_seasons(
+    session: AsyncSession, officer_id: UUID, body: AllocationBody
+) -> None:
+    category = await session.get_one(QuotaCategory, body.category)
+    current_start = get_season_start(category.season_start)
+    for season_start in (current_start.replace(year=current_start.year - 1), current_start):
+        with time_machine.travel(season_start.timestamp()):
+            await allocate_quota(session, officer_id, body)
+
+
+async def issue_authorities(
+    seeder: Seeder, officer: Account, holder: Account, boat: Boat
+) -> Skipper:
+    fisher_licence_id = await issue_fisher_licence(seeder, officer, holder, boat.serial_number)
+    licence_body = LicenceBody(
         type=LicenceType.PRIMARY,
-        holder_user_id=account.user_id,
-        expiry=get_past_instant(days=-boat.days_to_expiry).date(),
+        number=f"PCFL-40{boat.serial_number}",
+        holder_user_id=holder.user_id,
+        expiry=to_brisbane_date(get_now() + timedelta(days=boat.days_to_expiry)),
         symbols=boat.symbols,
     )
-    vessels = [
-        Vessel(
-            id=uuid4(),
-            licence_id=licence.id,
-            name=f"Dory {index}" if index else boat.name,
-            mark=f"FQ{boat.serial_number}" + (f"-{index}" if index else ""),
-            is_primary=index == 0,
-            tracker_id=boat.get_tracker_id(index),
-        )
-        for index in range(len(boat.ping_age_minutes))
-    ]
     async with seeder.session_factory.begin() as session:
-        session.add(licence)
-        await session.flush()
-        session.add_all(vessels)
-        session.add(
-            Association(
-                fisher_licence_id=fisher_licence_id,
-                primary_licence_id=licence.id,
-                starts_at=get_past_instant(days=900),
-            )
-        )
-        for code, allocation_kg in boat.allocation_kg.items():
-            category = await session.get_one(QuotaCategory, code)
-            current_start = get_season_start(category.season_start).date()
-            for year in (current_start.year - 1, current_start.year):
-                starts_on = current_start.replace(year=year)
-                ends_on = starts_on.replace(year=year + 1) - timedelta(days=1)
-                season = f"{year}-{ends_on:%y}" if ends_on.year > year else str(year)
-                session.add(
-                    QuotaUnit(
-                        licence_id=licence.id,
-                        category=code,
-                        season=season,
-                        starts_on=starts_on,
-                        ends_on=ends_on,
-                        allocation_kg=allocation_kg,
-                    )
+        with backdate_to_registration():
+            licence = await issue_licence(session, officer.user_id, licence_body)
+            await associate_licences(session, officer.user_id, fisher_licence_id, licence.id)
+            vessels = [
+                await add_vessel(
+                    session, officer.user_id, licence.id, build_vessel_body(boat, index)
                 )
-    return Skipper(account, boat, licence.id, vessels[0].id)
+                for index in range(len(boat.ping_age_minutes))
+            ]
+        for category, weight_kg in boat.allocation_kg.items():
+            body = AllocationBody(licence_id=licence.id, category=category, allocation_kg=weight_kg)
+            await allocate_two_seasons(session, officer.user_id, body)
+    return Skipper(holder, boat, licence.id, vessels[0].id)

@@ -45,13 +45,15 @@ async def create_fisher(
 ) -> Account:
     if account_key == "ineligibleFisher":
         account = await create_account(seeder, Role.FISHER, "Sam Delaney", **login)
-        await issue_fisher_licence(seeder, account, serial_number or INELIGIBLE_SERIAL_NUMBER)
+        await issue_fisher_licence(
+            seeder, officer, account, serial_number or INELIGIBLE_SERIAL_NUMBER
+        )
         return account
 
     boat, schedule_history = BOAT_AND_HISTORY_BY_ACCOUNT_KEY[account_key]
     boat = replace(boat, serial_number=serial_number or boat.serial_number)
     account = await create_account(seeder, Role.FISHER, boat.skipper_name, **login)
-    schedule_history(seeder, await issue_authorities(seeder, account, boat), officer)
+    schedule_history(seeder, await issue_authorities(seeder, officer, account, boat), officer)
     schedule_pings(seeder, boat)
     return account
 
@@ -65,7 +67,7 @@ async def seed_once(seeder: Seeder) -> None:
 
     print("Seeding the database.", flush=True)
     officer = await create_officer(seeder, officer_login)
-    await register_receivers(seeder)
+    await register_receivers(seeder, officer)
     for account_key, login in logins.items():
         await create_fisher(seeder, account_key, login, officer)
     for boat in boats.OTHER_BOATS:
@@ -73,7 +75,9 @@ async def seed_once(seeder: Seeder) -> None:
         account = await create_account(
             seeder, Role.FISHER, boat.skipper_name, email, officer.password
         )
-        schedule_fleet_history(seeder, await issue_authorities(seeder, account, boat), officer)
+        schedule_fleet_history(
+            seeder, await issue_authorities(seeder, officer, account, boat), officer
+        )
         schedule_pings(seeder, boat)
     await seeder.send_scheduled_requests()
 
@@ -89,7 +93,7 @@ async def create_unique_account(seeder: Seeder, account_key: str) -> dict[str, A
     account = officer = await create_officer(seeder, build_unique_login("officer", serial_number))
     records = {}
     if account_key != "officer":
-        await register_receivers(seeder)
+        await register_receivers(seeder, officer)
         login = build_unique_login(account_key, serial_number)
         account = await create_fisher(seeder, account_key, login, officer, serial_number)
         await seeder.send_scheduled_requests()
