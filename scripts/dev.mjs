@@ -1,6 +1,7 @@
 /**
  * Prepares the dev database and starts the development processes.
  * `--no-app` leaves Expo out. `--reset` recreates and reseeds the database, and starts nothing.
+ * `--tracker` passes the remaining arguments to the tracker simulator.
  */
 import { spawnSync } from 'node:child_process';
 import { existsSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
@@ -21,14 +22,16 @@ import {
 } from './support/commands.cjs';
 import { findFreePort, generateSecret, isPortOpen, probePort } from './support/processes.cjs';
 
+const ALL_INTERFACES = '0.0.0.0';
 const DEFAULT_REDIS_PORT = 6379;
 const {
   // Every interface, so that a phone on the same network reaches the API.
-  API_HOST = '0.0.0.0',
+  API_HOST = ALL_INTERFACES,
   API_PORT = '8000',
   APP_PORT = '8081',
   DATABASE_URL = 'postgresql:///landfall_dev',
 } = process.env;
+const API_URL = `http://${API_HOST === ALL_INTERFACES ? LOOPBACK_HOST : API_HOST}:${API_PORT}`;
 
 function exitWithMessage(message) {
   console.error(message);
@@ -68,7 +71,10 @@ function isRedisReachable() {
 
 async function listServerProcesses(env) {
   const reloadOptions = ['--reload', '--reload-dir', 'server/landfall'];
-  const commandByName = { api: buildApiCommand(API_HOST, API_PORT, ...reloadOptions) };
+  const commandByName = {
+    api: buildApiCommand(API_HOST, API_PORT, ...reloadOptions),
+    trackers: buildPythonCommand('tracker_simulator', 'run', '--api-url', API_URL),
+  };
   if (await isRedisReachable()) {
     commandByName.jobs = WORKER_COMMAND;
     commandByName.mail = buildMailSinkCommand(env.SMTP_PORT, path.join(STATE_DIRECTORY, 'mail'));
@@ -94,8 +100,35 @@ function buildExpoProcess() {
   };
 }
 
-const { values: options } = parseArgs({
-  options: { 'no-app': { type: 'boolean' }, reset: { type: 'boolean' } },
+function prepareDatabase(env) {
+  runPythonOrExit(env, 'devserver.database', 'prepare');
+  runPythonOrExit(env, 'devserver.seed');
+}
+
+async function runDevProcesses(env, includesApp) {
+  await requireFreePort('API_PORT', API_PORT, API_HOST);
+  if (includesApp) await requireFreePort('APP_PORT', APP_PORT, API_HOST);
+  prepareDatabase(env);
+
+  const processes = await listServerProcesses(env);
+  console.log(`API     ${API_URL} (reference at /docs)`);
+  if (includesApp) {
+    processes.push(buildExpoProcess());
+    console.log(`App     http://localhost:${APP_PORT} in a browser, or scan Expo's QR code`);
+  }
+  console.log('Logins  dev/accounts.json\n');
+  await concurrently(processes, { killOthersOn: ['success', 'failure'] }).result.catch(() => {
+    process.exitCode = 1;
+  });
+}
+
+const { values: options, positionals } = parseArgs({
+  allowPositionals: true,
+  options: {
+    'no-app': { type: 'boolean' },
+    reset: { type: 'boolean' },
+    tracker: { type: 'boolean' },
+  },
 });
 if (!existsSync(PYTHON_PATH)) {
   exitWithMessage("server/.venv is missing. Install the server's packages as the README says.");
@@ -106,20 +139,11 @@ const env = buildServerEnvironment({
   DATABASE_URL,
 });
 
-if (!options.reset) await requireFreePort('API_PORT', API_PORT, API_HOST);
-if (options.reset) runPythonOrExit(env, 'devserver.database', 'drop');
-runPythonOrExit(env, 'devserver.database', 'prepare');
-runPythonOrExit(env, 'devserver.seed');
-if (options.reset) process.exit();
-
-const processes = await listServerProcesses(env);
-console.log(`API     http://localhost:${API_PORT} (reference at /docs)`);
-if (!options['no-app']) {
-  await requireFreePort('APP_PORT', APP_PORT, API_HOST);
-  processes.push(buildExpoProcess());
-  console.log(`App     http://localhost:${APP_PORT} in a browser, or scan Expo's QR code`);
+if (options.tracker) {
+  runPythonOrExit(env, 'tracker_simulator', ...positionals);
+} else if (options.reset) {
+  runPythonOrExit(env, 'devserver.database', 'drop');
+  prepareDatabase(env);
+} else {
+  await runDevProcesses(env, !options['no-app']);
 }
-console.log('Logins  dev/accounts.json\n');
-await concurrently(processes, { killOthersOn: ['success', 'failure'] }).result.catch(() => {
-  process.exitCode = 1;
-});

@@ -31,8 +31,12 @@ def quote_database_name(connection: Connection) -> str:
 def create_database_if_absent() -> None:
     with connect_to_maintenance_database() as connection:
         query = text("SELECT 1 FROM pg_database WHERE datname = :name")
-        if connection.scalar(query, {"name": DATABASE_URL.database}) is None:
+        if connection.scalar(query, {"name": DATABASE_URL.database}):
+            return
+        try:
             connection.execute(text(f"CREATE DATABASE {quote_database_name(connection)}"))
+        except ProgrammingError as error:
+            sys.exit(f"PostgreSQL: {error.orig}. Set DATABASE_URL to a role with CREATEDB.")
 
 
 def drop_database() -> None:
@@ -47,14 +51,7 @@ async def load_reference_data() -> None:
 
 
 def prepare_database() -> None:
-    try:
-        create_database_if_absent()
-    except (OperationalError, ProgrammingError) as error:
-        reason = str(error.orig).splitlines()[0]
-        sys.exit(
-            f"PostgreSQL is not usable at {DATABASE_URL.set(drivername='postgresql')} ({reason}). "
-            "Start it, or set DATABASE_URL to a role that can create databases."
-        )
+    create_database_if_absent()
     command.upgrade(ALEMBIC_CONFIG, "head")
     asyncio.run(load_reference_data())
 
@@ -65,4 +62,10 @@ if __name__ == "__main__":
         description="`prepare` creates it if absent, migrates it and loads reference data."
     )
     parser.add_argument("action", choices=actions)
-    actions[parser.parse_args().action]()
+    try:
+        actions[parser.parse_args().action]()
+    except OperationalError as error:
+        sys.exit(
+            f"PostgreSQL is not reachable ({str(error.orig).splitlines()[0]}). "
+            "Start it, or set DATABASE_URL."
+        )

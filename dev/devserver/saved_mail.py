@@ -1,11 +1,15 @@
 """Reads the files that the mail sink saved."""
 
+import logging
 from email import message_from_bytes, policy
 from io import BytesIO
 from pathlib import Path
 from typing import Any
 
 from pypdf import PdfReader
+
+# pypdf warns about optional font support for each embedded font.
+logging.getLogger("pypdf").setLevel(logging.ERROR)
 
 
 def extract_pdf_text(pdf: bytes) -> str:

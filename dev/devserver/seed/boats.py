@@ -35,8 +35,9 @@ class Boat:
     buyer_number: str
     typical_catch_kg: dict[str, float]
     allocation_kg: dict[str, float] = field(default_factory=dict)
-    # The age of the last ping of the primary vessel, then of each tender. None: it never pinged.
-    ping_age_minutes: tuple[int | None, ...] = (2,)
+    # The age of the last ping of the primary vessel, then of each tender.
+    # A tracker at 0 keeps pinging, and one at None has never pinged.
+    ping_age_minutes: tuple[int | None, ...] = (0,)
     days_to_expiry: int = 280
 
     def get_tracker_id(self, vessel_index: int) -> str:
@@ -48,14 +49,14 @@ CORAL_DAWN = Boat(
     "Bowen", (-19.703, 148.855), "B1042",
     {species.CORAL_TROUT: 220, species.REDTHROAT_EMPEROR: 260},
     {"CT": 1000, "RTE": 820, "SM": 2500},
-    ping_age_minutes=(2, 180),
+    ping_age_minutes=(0, 180),
 )  # fmt: skip
 REEF_RUNNER = Boat(
     "Reef Runner", 231, "Dan Okafor", ["RQ", "L2", "SM"], HANDLINE,
     "Mackay", (-20.612, 150.284), "B1187",
     {species.CORAL_TROUT: 640, species.REDTHROAT_EMPEROR: 410},
     {"CT": 4200, "RTE": 820, "OS": 1500, "SM": 1200},
-    ping_age_minutes=(184, 3, 4),
+    ping_age_minutes=(184, 0, 0),
 )  # fmt: skip
 MANGROVE_JACK = Boat(
     "Mangrove Jack", 342, "Mick Halloran", ["C1", "N11"], POTS,
@@ -74,7 +75,7 @@ MARLIN_STAR = Boat(
     "Cairns", (-16.604, 146.189), "B1021",
     {species.CORAL_TROUT: 480, species.RED_EMPEROR: 70},
     {"CT": 1400, "OS": 900},
-    ping_age_minutes=(3, 5),
+    ping_age_minutes=(0, 0),
 )  # fmt: skip
 NORTHERN_LIGHT = Boat(
     "Northern Light", 310, "Ana Vukovic", ["T1"], OTTER_TRAWL,
@@ -94,7 +95,7 @@ ISLAND_PEARL = Boat(
     "Cooktown", (-14.902, 145.561), "B1021",
     {species.ROCK_LOBSTER: 290},
     {"R": 6000},
-    ping_age_minutes=(2, 2, None),
+    ping_age_minutes=(0, 0, None),
 )  # fmt: skip
 SILVER_GULL = Boat(
     "Silver Gull", 509, "Lena Brandt", ["N11", "K5"], MESH_NET,
@@ -132,14 +133,3 @@ OTHER_BOATS = [
     BURNETT_LADY,
     MISS_JOSEPHINE,
 ]
-MAX_REPORTING_PING_AGE_MINUTES = 30
-
-
-def list_reporting_trackers() -> list[tuple[str, float, float]]:
-    """Return the id, latitude and longitude of each tracker that is seeded as Reporting."""
-    return [
-        (boat.get_tracker_id(vessel_index), *boat.position)
-        for boat in [CORAL_DAWN, REEF_RUNNER, MANGROVE_JACK, *OTHER_BOATS]
-        for vessel_index, age_minutes in enumerate(boat.ping_age_minutes)
-        if age_minutes is not None and age_minutes <= MAX_REPORTING_PING_AGE_MINUTES
-    ]

@@ -1,27 +1,16 @@
-"""Tracker pings."""
+"""Tracker history, and which trackers the simulator keeps running."""
+
+from datetime import timedelta
 
 from devserver.seed.boats import Boat
-from devserver.seed.dates import get_past_instant
 from devserver.seed.seeder import Seeder
-
-PING_INTERVAL_MINUTES = 10
-HISTORY_MINUTES = 13 * 60
-DEGREES_PER_MINUTE = 0.0002
+from tracker_simulator import add_simulated_tracker
 
 
-def schedule_pings(seeder: Seeder, boat: Boat) -> None:
-    lat, lon = boat.position
-    pings = [
-        {
-            "trackerId": boat.get_tracker_id(vessel_index),
-            "at": get_past_instant(minutes=age_minutes),
-            "lat": lat,
-            "lon": round(lon + age_minutes * DEGREES_PER_MINUTE, 5),
-        }
-        for vessel_index, last_age_minutes in enumerate(boat.ping_age_minutes)
-        if last_age_minutes is not None
-        for age_minutes in range(last_age_minutes, HISTORY_MINUTES, PING_INTERVAL_MINUTES)
-    ]
-    headers = {"X-Api-Key": seeder.settings.tracker_api_key.get_secret_value()}
-    last_ping_at = max(ping["at"] for ping in pings)
-    seeder.schedule_request(last_ping_at, headers, "/tracker/pings", {"pings": pings})
+async def add_trackers(seeder: Seeder, boat: Boat) -> None:
+    async with seeder.session_factory.begin() as session:
+        for vessel_index, age_minutes in enumerate(boat.ping_age_minutes):
+            if age_minutes is not None:
+                tracker_id = boat.get_tracker_id(vessel_index)
+                age = timedelta(minutes=age_minutes)
+                await add_simulated_tracker(session, tracker_id, *boat.position, age)

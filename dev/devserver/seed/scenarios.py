@@ -11,7 +11,7 @@ from sqlalchemy import exists, select
 from devserver.seed import boats, login_states
 from devserver.seed.authorities import issue_authorities, issue_fisher_licence, register_receivers
 from devserver.seed.fleet import schedule_fleet_history
-from devserver.seed.pings import schedule_pings
+from devserver.seed.pings import add_trackers
 from devserver.seed.seeder import Seeder
 from devserver.seed.users import Account, create_account
 from landfall.domain.enums import Role
@@ -54,7 +54,7 @@ async def create_fisher(
     boat = replace(boat, serial_number=serial_number or boat.serial_number)
     account = await create_account(seeder, Role.FISHER, boat.skipper_name, **login)
     schedule_history(seeder, await issue_authorities(seeder, officer, account, boat), officer)
-    schedule_pings(seeder, boat)
+    await add_trackers(seeder, boat)
     return account
 
 
@@ -78,7 +78,7 @@ async def seed_once(seeder: Seeder) -> None:
         schedule_fleet_history(
             seeder, await issue_authorities(seeder, officer, account, boat), officer
         )
-        schedule_pings(seeder, boat)
+        await add_trackers(seeder, boat)
     await seeder.send_scheduled_requests()
 
 

@@ -3,7 +3,7 @@
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from dataclasses import dataclass
-from datetime import UTC, datetime
+from datetime import datetime
 from typing import Any
 
 import time_machine
@@ -13,6 +13,8 @@ from httpx import ASGITransport, AsyncClient
 
 from landfall.domain.time import get_now
 from landfall.main import create_app
+from landfall.models.mail import QueuedMail
+from landfall.services.mail_queue import send_due_mails
 
 Headers = dict[str, str]
 
@@ -23,6 +25,10 @@ class ScheduledRequest:
     headers: Headers
     path: str
     body: dict[str, Any]
+
+
+async def discard_mail(_mail: QueuedMail) -> None:
+    """Stand in for the SMTP server of the past, so that seeded mail counts as sent."""
 
 
 class Seeder:
@@ -38,8 +44,6 @@ class Seeder:
         response = await self.client.request(
             method, path, headers=headers, json=jsonable_encoder(body)
         )
-        if response.status_code == 404:
-            return {"items": []}
         if response.is_error:
             raise RuntimeError(f"{method} {path} {body}: {response.status_code} {response.text}")
         return response.json() if response.content else {}
@@ -54,9 +58,10 @@ class Seeder:
         requests = sorted(self.scheduled_requests, key=lambda request: request.received_at)
         self.scheduled_requests = []
         for request in requests:
-            received_at = min(request.received_at, get_now()).astimezone(UTC)
+            received_at = min(request.received_at, get_now())
             with time_machine.travel(received_at.timestamp()):
                 await self.send_request("POST", request.path, request.headers, request.body)
+                await send_due_mails(self.session_factory, discard_mail)
 
 
 @asynccontextmanager
