@@ -95,8 +95,6 @@ function buildExpoProcess() {
     command: formatShellCommand(['expo', 'start', hostOption, '--port', APP_PORT]),
     cwd: 'dev',
     env: { EXPO_PUBLIC_API_PORT: API_PORT },
-    // Expo prints its QR code and reads keys only when it has the terminal.
-    raw: true,
   };
 }
 
@@ -117,9 +115,12 @@ async function runDevProcesses(env, includesApp) {
     console.log(`App     http://localhost:${APP_PORT} in a browser, or scan Expo's QR code`);
   }
   console.log('Logins  dev/accounts.json\n');
-  await concurrently(processes, { killOthersOn: ['success', 'failure'] }).result.catch(() => {
-    process.exitCode = 1;
-  });
+  // Expo prints its QR code and reads keys only with `raw` access to the terminal.
+  await concurrently(processes, { raw: true, killOthersOn: ['success', 'failure'] }).result.catch(
+    () => {
+      process.exitCode = 1;
+    },
+  );
 }
 
 const { values: options, positionals } = parseArgs({

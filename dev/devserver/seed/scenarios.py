@@ -6,7 +6,7 @@ from itertools import count
 from pathlib import Path
 from typing import Any
 
-from sqlalchemy import exists, select
+from sqlalchemy import exists, func, select, text
 
 from devserver.seed import boats, login_states
 from devserver.seed.authorities import issue_authorities, issue_fisher_licence, register_receivers
@@ -23,6 +23,8 @@ BOAT_AND_HISTORY_BY_ACCOUNT_KEY = {
     "fisherWithActiveOperation": (boats.REEF_RUNNER, login_states.schedule_active_operation),
     "fisherWithLandedOperation": (boats.MANGROVE_JACK, login_states.schedule_landed_operation),
 }
+# The tracker simulator creates the schema.
+COMPLETION_MARKER_TABLE = "dev.completed_seed"
 INELIGIBLE_SERIAL_NUMBER = 967
 # Seeded serial numbers have three digits.
 unique_serial_numbers = count(1001)
@@ -62,8 +64,10 @@ async def seed_once(seeder: Seeder) -> None:
     logins = read_logins()
     officer_login = logins.pop("officer")
     async with seeder.session_factory() as session:
-        if await session.scalar(select(exists().where(User.email == officer_login["email"]))):
+        if await session.scalar(select(func.to_regclass(COMPLETION_MARKER_TABLE))):
             return
+        if await session.scalar(select(exists().where(User.email == officer_login["email"]))):
+            raise SystemExit("An earlier seed did not finish. Run `npm run dev:reset`.")
 
     print("Seeding the database.", flush=True)
     officer = await create_officer(seeder, officer_login)
@@ -80,6 +84,8 @@ async def seed_once(seeder: Seeder) -> None:
         )
         await add_trackers(seeder, boat)
     await seeder.send_scheduled_requests()
+    async with seeder.session_factory.begin() as session:
+        await session.execute(text(f"CREATE TABLE {COMPLETION_MARKER_TABLE} ()"))
 
 
 def build_unique_login(account_key: str, serial_number: int) -> dict[str, str]:
