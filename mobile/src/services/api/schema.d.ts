@@ -201,6 +201,57 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/officer/imports/{kind}/template": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get Import Template */
+        get: operations["get_import_template"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/officer/imports/{kind}/preview": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Preview Import */
+        post: operations["preview_import"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/officer/imports/{kind}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Import File */
+        post: operations["import_file"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/manual-position-reports": {
         parameters: {
             query?: never;
@@ -1065,6 +1116,22 @@ export interface components {
             /** Vessels */
             vessels: components["schemas"]["VesselReply"][];
         };
+        /** Body_import_file */
+        Body_import_file: {
+            /**
+             * File
+             * Format: binary
+             */
+            file: string;
+        };
+        /** Body_preview_import */
+        Body_preview_import: {
+            /**
+             * File
+             * Format: binary
+             */
+            file: string;
+        };
         /** Body_upload_tep_photo */
         Body_upload_tep_photo: {
             /**
@@ -1279,6 +1346,24 @@ export interface components {
          * @enum {string}
          */
         Flag: "received_late" | "clock_skew" | "insufficient_lead_time" | "landing_place_mismatch" | "no_prior_notice" | "prior_weight_mismatch" | "over_quota" | "no_allocation" | "correction" | "overlapping_operation" | "licence_lapsed" | "tracker_reporting" | "unreported_quota_species" | "unknown_receiver";
+        /**
+         * ImportKind
+         * @enum {string}
+         */
+        ImportKind: "licences" | "quota";
+        /** ImportReport */
+        ImportReport: {
+            /** Changes */
+            changes: components["schemas"]["RowChange"][];
+            /** Errors */
+            errors: components["schemas"]["RowError"][];
+            /** Unchangedcount */
+            unchangedCount: number;
+            /** Invitationcount */
+            invitationCount: number;
+            /** Ignoredcolumns */
+            ignoredColumns: string[];
+        };
         /**
          * IneligibilityCause
          * @enum {string}
@@ -2036,6 +2121,37 @@ export interface components {
          * @enum {string}
          */
         Role: "fisher" | "officer";
+        /** RowChange */
+        RowChange: {
+            /** Row */
+            row: number;
+            /** Licencenumber */
+            licenceNumber: string;
+            /**
+             * Isnew
+             * @description False for a renewal or an adjustment.
+             */
+            isNew: boolean;
+            /** Description */
+            description: string;
+        };
+        /** RowError */
+        RowError: {
+            /**
+             * Row
+             * @description As a spreadsheet numbers it, from 1 at the top of the file.
+             */
+            row: number;
+            /**
+             * Column
+             * @description The heading in the file. Null for the whole row.
+             */
+            column: string | null;
+            /** Value */
+            value: string | null;
+            /** Message */
+            message: string;
+        };
         /** SeasonReply */
         SeasonReply: {
             /** Label */
@@ -2929,6 +3045,107 @@ export interface operations {
                     "application/json": {
                         [key: string]: string;
                     };
+                };
+            };
+            /** @description A refusal, with its reason */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorReply"];
+                };
+            };
+        };
+    };
+    get_import_template: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                kind: components["schemas"]["ImportKind"];
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "text/csv": string;
+                };
+            };
+            /** @description A refusal, with its reason */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "text/csv": components["schemas"]["ErrorReply"];
+                };
+            };
+        };
+    };
+    preview_import: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                kind: components["schemas"]["ImportKind"];
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "multipart/form-data": components["schemas"]["Body_preview_import"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ImportReport"];
+                };
+            };
+            /** @description A refusal, with its reason */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorReply"];
+                };
+            };
+        };
+    };
+    import_file: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                kind: components["schemas"]["ImportKind"];
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "multipart/form-data": components["schemas"]["Body_import_file"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ImportReport"];
                 };
             };
             /** @description A refusal, with its reason */

@@ -1,0 +1,52 @@
+"""What each kind of import supplies."""
+
+from abc import ABC, abstractmethod
+from dataclasses import dataclass
+from typing import Generic, TypeVar
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from landfall.errors import RuleError
+from landfall.models.licences import Licence
+from landfall.schemas.imports import ImportRow
+
+Row = TypeVar("Row", bound=ImportRow)
+
+
+@dataclass(frozen=True)
+class PlannedChange:
+    is_new: bool
+    description: str
+
+
+class ImportPlan(ABC, Generic[Row]):
+    """The changes that a file asks for. Rows are checked in memory, with no query for each."""
+
+    row_model: type[Row]
+    invitation_count = 0
+
+    @abstractmethod
+    async def load(self, session: AsyncSession, rows: list[Row]) -> None:
+        """Read the stored records that `rows` are checked against."""
+
+    @abstractmethod
+    def add_row(self, row: Row) -> PlannedChange | None:
+        """Return None if `row` is already stored. A RuleError's `field` names the column."""
+
+    @abstractmethod
+    async def apply(self, session: AsyncSession, officer_id: UUID) -> None:
+        """Write the changes, with the audit entries of the same changes made one at a time."""
+
+
+def build_cell_error(column: str, message: str) -> RuleError:
+    return RuleError("invalid_row", message, column)
+
+
+async def lock_licences(session: AsyncSession) -> dict[str, Licence]:
+    """Return every licence by number, under the lock that an officer's change to one takes."""
+    licences = await session.scalars(
+        select(Licence).order_by(Licence.type, Licence.id).with_for_update(key_share=True)
+    )
+    return {licence.number: licence for licence in licences}
