@@ -39,9 +39,7 @@ async def get_tracker(session: AsyncSession, principal: Principal, vessel_id: UU
     )
 
 
-async def can_view_vessel(
-    session: AsyncSession, principal: Principal, vessel: Vessel
-) -> bool:
+async def can_view_vessel(session: AsyncSession, principal: Principal, vessel: Vessel) -> bool:
     if principal.role is Role.OFFICER:
         return True
     return vessel.licence_id == await get_current_licence_id(session, principal.user_id)
