@@ -153,6 +153,8 @@ async def test_file_cannot_otherwise_alter_an_issued_licence(officer_client, col
         ({"type": "fisher", "primary_licence": "NO-SUCH"}, "primary_licence"),
         ({"type": "fisher", "boat_name": "Coral Dawn"}, "boat_name"),
         ({"boat_name": "Coral Dawn"}, "boat_mark"),
+        ({"licence_number": "#N/A"}, "licence_number"),
+        ({"tracker_id": "3.00434E+14"}, "tracker_id"),
     ],
 )
 async def test_error_names_its_row_and_column(officer_client, cells, expected_column):
@@ -179,6 +181,15 @@ async def test_one_email_cannot_have_two_names(officer_client):
     report = await get_preview(officer_client, "licences", row, copied_row)
 
     assert list_error_cells(report) == [(3, "holder_name")]
+
+
+async def test_names_that_differ_in_case_and_apostrophe_are_one_holder(officer_client):
+    row = build_row(holder_name="Pat O'Brien")
+    curled_row = build_row(holder_email=row["holder_email"], holder_name="PAT O’BRIEN")
+
+    report = await get_preview(officer_client, "licences", row, curled_row)
+
+    assert (report["errors"], report["invitationCount"]) == ([], 1)
 
 
 async def test_fisher_cannot_get_a_second_fisher_licence(officer_client, fisher):

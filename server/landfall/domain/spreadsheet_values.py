@@ -24,6 +24,15 @@ WEIGHT_PATTERNS = [
 ]
 
 
+def check_cell_intact(text: str) -> str:
+    """Refuse what a spreadsheet writes in place of a cell's value."""
+    if re.fullmatch(r"#(N/A|[A-Z/0]+[!?]|#+)", text):
+        raise ValueError("This is a spreadsheet error. Fix the cell, or empty it.")
+    if re.fullmatch(r"\d([.,]\d+)?E\+\d+", text):
+        raise ValueError("The spreadsheet may have rounded this. Format it to show every digit.")
+    return text
+
+
 def parse_date(text: str) -> date:
     """Read `text` with the day before the month, unless it starts with the year."""
     date_text = " ".join(re.split(r"[-/.,\s]+", TIME_OF_DAY_PATTERN.sub("", text)))

@@ -6,10 +6,11 @@ A row's field names are the file's column names. An empty cell is an absent fiel
 from enum import StrEnum, auto
 from typing import Annotated
 
-from pydantic import BaseModel, BeforeValidator, Field
+from pydantic import BaseModel, BeforeValidator, Field, field_validator
 
 from landfall.domain.enums import LicenceType
 from landfall.domain.spreadsheet_values import (
+    check_cell_intact,
     parse_date,
     parse_season_label,
     parse_weight_kg,
@@ -27,6 +28,11 @@ class ImportKind(StrEnum):
 
 class ImportRow(BaseModel):
     licence_number: Identifier
+
+    @field_validator("*", mode="before")
+    @classmethod
+    def check_cell(cls, text: str) -> str:
+        return check_cell_intact(text)
 
 
 class LicenceRow(ImportRow):

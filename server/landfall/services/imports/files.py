@@ -34,7 +34,7 @@ def build_template(kind: ImportKind) -> str:
 
 def describe_validation_error(detail: ErrorDetails) -> str:
     if detail["type"] == "missing":
-        return "Fill this in."
+        return "Fill this in, or remove the row if it is a note or a total."
     if detail["loc"][0] == "holder_email":
         return "Write one email address, like name@example.com."
     return detail["msg"].removeprefix("Value error, ").replace("Input", "This").rstrip(".") + "."

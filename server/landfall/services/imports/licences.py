@@ -1,5 +1,6 @@
 """Checking imported licences. A file issues and renews licences, and alters nothing else."""
 
+import re
 from uuid import UUID, uuid4
 
 from sqlalchemy import select
@@ -19,7 +20,7 @@ from landfall.services.imports.plans import (
     ImportPlan,
     PlannedChange,
     build_cell_error,
-    lock_licences,
+    load_licences,
 )
 
 BOAT_COLUMNS = ["boat_name", "boat_mark", "tracker_id"]
@@ -32,6 +33,11 @@ def check_columns_suit_type(row: LicenceRow) -> None:
     boat_columns = [column for column in BOAT_COLUMNS if getattr(row, column)]
     if row.type is LicenceType.FISHER and boat_columns:
         raise build_cell_error(boat_columns[0], "Only a primary licence has a boat.")
+
+
+def is_same_name(name: str, other_name: str) -> bool:
+    """Ignore case and punctuation, since spreadsheets curl apostrophes."""
+    return re.sub(r"\W", "", name.casefold()) == re.sub(r"\W", "", other_name.casefold())
 
 
 def describe_licence(row: LicenceRow, holder: User) -> str:
@@ -54,7 +60,7 @@ class LicencePlan(ImportPlan[LicenceRow]):
         self.writes = LicenceWrites()
 
     async def load(self, session: AsyncSession, rows: list[LicenceRow]) -> None:
-        self.licences = await lock_licences(session)
+        self.licences = await load_licences(session, rows)
         self.known_symbols = await get_known_symbols(session)
         self.users = {user.email: user for user in await session.scalars(select(User))}
         self.fisher_licence_holder_ids = {
@@ -147,7 +153,7 @@ class LicencePlan(ImportPlan[LicenceRow]):
                 "holder_email", "This is an officer. The holder must be a fisher."
             )
         # Catches an email address that was copied down from the row above.
-        if row.holder_name and row.holder_name.casefold() != holder.display_name.casefold():
+        if row.holder_name and not is_same_name(row.holder_name, holder.display_name):
             raise build_cell_error("holder_name", f"{holder.email} is {holder.display_name}.")
         return holder
 

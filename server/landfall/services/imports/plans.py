@@ -1,6 +1,7 @@
 """What each kind of import supplies."""
 
 from abc import ABC, abstractmethod
+from collections.abc import Sequence
 from dataclasses import dataclass
 from typing import Generic, TypeVar
 from uuid import UUID
@@ -44,9 +45,12 @@ def build_cell_error(column: str, message: str) -> RuleError:
     return RuleError("invalid_row", message, column)
 
 
-async def lock_licences(session: AsyncSession) -> dict[str, Licence]:
-    """Return every licence by number, under the lock that an officer's change to one takes."""
-    licences = await session.scalars(
-        select(Licence).order_by(Licence.type, Licence.id).with_for_update(key_share=True)
+async def load_licences(session: AsyncSession, rows: Sequence[ImportRow]) -> dict[str, Licence]:
+    """Return every licence by number, and lock those that `rows` name against other changes."""
+    await session.execute(
+        select(Licence.id)
+        .where(Licence.number.in_({row.licence_number for row in rows}))
+        .order_by(Licence.type, Licence.id)
+        .with_for_update(key_share=True)
     )
-    return {licence.number: licence for licence in licences}
+    return {licence.number: licence for licence in await session.scalars(select(Licence))}

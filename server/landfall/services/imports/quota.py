@@ -17,7 +17,7 @@ from landfall.services.imports.plans import (
     ImportPlan,
     PlannedChange,
     build_cell_error,
-    lock_licences,
+    load_licences,
 )
 
 
@@ -30,7 +30,7 @@ class QuotaPlan(ImportPlan[QuotaRow]):
         self.adjustments: list[tuple[QuotaRow, QuotaUnit]] = []
 
     async def load(self, session: AsyncSession, rows: list[QuotaRow]) -> None:
-        self.licences = await lock_licences(session)
+        self.licences = await load_licences(session, rows)
         self.categories = {
             key.upper(): category
             for category in await session.scalars(select(QuotaCategory))

@@ -56,7 +56,9 @@ def decode_file(content: bytes) -> str:
 
 def clean_cell(text: str) -> str:
     """Drop zero-width characters, and collapse white space, non-breaking spaces included."""
-    visible_text = re.sub(r"[\u200b-\u200f\u2060\ufeff]", "", unicodedata.normalize("NFC", text))
+    visible_text = re.sub(
+        r"[\u200b\u200e\u200f\u2060\ufeff]", "", unicodedata.normalize("NFC", text)
+    )
     return " ".join(visible_text.split())
 
 
