@@ -12,6 +12,8 @@ from landfall.config import Settings
 from landfall.database import create_database_engine, create_session_factory
 from landfall.routes import list_routers
 from landfall.routes.error_handlers import add_error_handlers
+from landfall.routes.etags import ETagMiddleware
+from landfall.routes.limits import BodyLimitMiddleware, RateLimitMiddleware
 from landfall.routes.middleware import ReplyHeadersMiddleware
 from landfall.schemas.base import ErrorReply
 from landfall.services.change_listener import ChangeListener
@@ -44,7 +46,11 @@ def create_app() -> FastAPI:
         responses={"4XX": {"model": ErrorReply, "description": "A refusal, with its reason"}},
     )
     add_error_handlers(app)
+    # The last one added is the outermost.
+    app.add_middleware(ETagMiddleware)
     app.add_middleware(GZipMiddleware, compresslevel=5)
+    app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(RateLimitMiddleware)
     app.add_middleware(ReplyHeadersMiddleware)
     for router in list_routers():
         app.include_router(router)

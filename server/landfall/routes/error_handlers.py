@@ -12,6 +12,8 @@ from landfall.database import DATABASE_OUTAGE_ERRORS
 from landfall.errors import ApiError
 from landfall.schemas.base import ErrorReply
 
+HTTP_ERROR_CODES = {404: "not_found", 405: "method_not_allowed", 413: "body_too_large"}
+
 logger = logging.getLogger(__name__)
 
 
@@ -43,8 +45,10 @@ def add_error_handlers(app: FastAPI) -> None:
 
     @app.exception_handler(HTTPException)
     async def handle_http_exception(_request: Request, error: HTTPException) -> JSONResponse:
-        code = HTTPStatus(error.status_code).name.lower()
-        return build_error_response(error.status_code, code, error.detail)
+        code = HTTP_ERROR_CODES.get(error.status_code, "bad_request")
+        response = build_error_response(error.status_code, code, error.detail)
+        response.headers.update(error.headers or {})
+        return response
 
     async def handle_database_outage(_request: Request, error: Exception) -> JSONResponse:
         logger.warning("The database is unavailable: %s", error)

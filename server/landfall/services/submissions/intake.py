@@ -1,6 +1,7 @@
 """The path that every submission takes: replay check, eligibility, rules, receipt, effect."""
 
 from dataclasses import dataclass
+from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import select
@@ -31,16 +32,24 @@ class IntakeResult:
     is_replay: bool
 
 
+@dataclass(frozen=True)
+class Standing:
+    """The licence that a submission is filed under, and whether the fisher could lodge it."""
+
+    licence_id: UUID | None
+    is_allowed: bool
+    has_lapsed: bool
+
+
 async def receive_submission(
     session: AsyncSession, user_id: UUID, submission_type: SubmissionType[Body], body: Body
 ) -> IntakeResult:
     received_at = get_now()
     submitted_at = min(body.submitted_at, received_at)
-    if submission_type.get_licence_id is None:
-        eligibility = await get_eligibility(session, user_id, submitted_at)
-        licence_id, is_allowed = eligibility.primary_licence_id, eligibility.cause is None
-    else:
-        licence_id, is_allowed = await submission_type.get_licence_id(session, user_id, body), True
+    standing = await get_standing(
+        session, user_id, submission_type, body, submitted_at, received_at
+    )
+    licence_id = standing.licence_id
     await lock_licence(session, licence_id)
 
     original = await session.get(Submission, body.id)
@@ -48,16 +57,39 @@ async def receive_submission(
         check_replay(original, user_id, submission_type.entity_type, body)
         return IntakeResult(build_receipt(original), is_replay=True)
 
-    if licence_id is None or not is_allowed:
+    if licence_id is None or not standing.is_allowed:
         raise RuleError("not_eligible", "Your licence was not active when you lodged this.")
 
     context = SubmissionContext(session, user_id, licence_id, submitted_at, received_at)
     acceptance = await submission_type.check_rules(context, body)
-    submission = await insert_submission(context, submission_type.entity_type, body, acceptance)
+    flags = acceptance.flags + list_common_flags(body, received_at, standing)
+    submission = await insert_submission(
+        context, submission_type.entity_type, body, acceptance, flags
+    )
     if acceptance.apply_effect is not None:
         await acceptance.apply_effect()
     await publish_change(session, [Topic.SUBMISSIONS, Topic.QUOTA], licence_id, user_id)
     return IntakeResult(build_receipt(submission), is_replay=False)
+
+
+async def get_standing(
+    session: AsyncSession,
+    user_id: UUID,
+    submission_type: SubmissionType[Body],
+    body: Body,
+    submitted_at: datetime,
+    received_at: datetime,
+) -> Standing:
+    if submission_type.get_licence_id is not None:
+        licence_id = await submission_type.get_licence_id(session, user_id, body)
+        return Standing(licence_id, is_allowed=True, has_lapsed=False)
+    at_submission = await get_eligibility(session, user_id, submitted_at)
+    at_receipt = await get_eligibility(session, user_id, received_at)
+    return Standing(
+        at_submission.primary_licence_id,
+        is_allowed=at_submission.cause is None,
+        has_lapsed=at_receipt.cause is not None,
+    )
 
 
 async def lock_licence(session: AsyncSession, licence_id: UUID | None) -> None:
@@ -83,12 +115,13 @@ def check_replay(
         raise build_id_conflict_error()
 
 
-async def list_common_flags(context: SubmissionContext, body: SubmissionBody) -> list[Flag]:
+def list_common_flags(
+    body: SubmissionBody, received_at: datetime, standing: Standing
+) -> list[Flag]:
     flags = []
-    if body.submitted_at - context.received_at > MAX_CLOCK_SKEW:
+    if body.submitted_at - received_at > MAX_CLOCK_SKEW:
         flags.append(Flag.CLOCK_SKEW)
-    at_receipt = await get_eligibility(context.session, context.user_id, context.received_at)
-    if at_receipt.cause is not None:
+    if standing.has_lapsed:
         flags.append(Flag.LICENCE_LAPSED)
     return flags
 
@@ -98,6 +131,7 @@ async def insert_submission(
     entity_type: EntityType,
     body: SubmissionBody,
     acceptance: Acceptance,
+    flags: list[Flag],
 ) -> Submission:
     submission = await context.session.scalar(
         insert(Submission)
@@ -115,7 +149,7 @@ async def insert_submission(
             received_at=context.received_at,
             content=body.dump_content(),
             derived_content=acceptance.derived_content,
-            flags=acceptance.flags + await list_common_flags(context, body),
+            flags=flags,
             state=SubmissionState.RECEIVED,
         )
         .on_conflict_do_nothing(index_elements=[Submission.id])

@@ -12,6 +12,7 @@ from landfall.models.reference import Symbol
 from landfall.schemas.submission_bodies import PreTripNoticeBody
 from landfall.services.submissions.lookups import get_own_vessel
 from landfall.services.submissions.types import Acceptance, SubmissionContext, SubmissionType
+from landfall.services.symbols import is_symbol_held_since
 
 LATE_AFTER_DEPARTURE = timedelta(minutes=15)
 LINE_FISHERY = "east_coast_line"
@@ -55,7 +56,7 @@ async def get_supported_fishery(context: SubmissionContext, symbol_code: str) ->
         message = f"Fishing under {symbol_code} is not supported in the app."
         raise RuleError("symbol_not_supported", message, "symbol")
     licence = await context.session.get_one(Licence, context.licence_id)
-    if symbol_code not in licence.symbols:
+    if not await is_symbol_held_since(context.session, licence, symbol_code, context.submitted_at):
         raise RuleError("symbol_not_held", f"{symbol_code} is not on your licence.", "symbol")
     return symbol.fishery
 

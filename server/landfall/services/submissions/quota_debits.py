@@ -12,7 +12,7 @@ from landfall.domain.operation_history import DEBIT_KINDS, Notice, sum_weights
 from landfall.models.quota import QuotaDebit, QuotaUnit
 from landfall.models.reference import QuotaCategory, Species
 from landfall.services.quota import build_reported_kg
-from landfall.services.submissions.species import check_species_codes
+from landfall.services.submissions.species import check_known_species
 from landfall.services.submissions.types import SubmissionContext
 
 IS_KEPT_DEBIT = QuotaDebit.submission_id.is_distinct_from(bindparam("supersedes_id"))
@@ -75,7 +75,7 @@ async def list_debits(
         },
     )
     rows_by_species = {row.caab_code: row for row in rows}
-    await check_species_codes(context.session, codes, "lines")
+    check_known_species(codes, rows_by_species, "lines")
     if notice.kind not in DEBIT_KINDS:
         return []
 
