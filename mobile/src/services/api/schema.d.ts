@@ -1,4 +1,24 @@
 export interface paths {
+    "/officer/arrivals": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /**
+         * List Arrivals
+         * @description Active operations that have an expected landing time, emergencies first.
+         */
+        get: operations["list_arrivals"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/auth/login": {
         parameters: {
             query?: never;
@@ -181,6 +201,46 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/officer/exports/submissions": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /**
+         * Export Submissions
+         * @description The inbox rows that match the filters, newest first.
+         */
+        get: operations["export_submissions"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/officer/exports/quota-balances": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /**
+         * Export Quota Balances
+         * @description One row for each quota unit of the current season, by licence number.
+         */
+        get: operations["export_quota_balances"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/health": {
         parameters: {
             query?: never;
@@ -246,6 +306,60 @@ export interface paths {
         put?: never;
         /** Import File */
         post: operations["import_file"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/officer/submissions": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /**
+         * List Inbox Submissions
+         * @description Newest first, by receipt time.
+         */
+        get: operations["list_inbox_submissions"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/officer/submissions/counts": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get Inbox Counts */
+        get: operations["get_inbox_counts"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/officer/submissions/acknowledge": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Acknowledge Submissions */
+        post: operations["acknowledge_submissions"];
         delete?: never;
         options?: never;
         head?: never;
@@ -1055,6 +1169,68 @@ export interface components {
             /** Reason */
             reason: string;
         };
+        /** AmendmentSummary */
+        AmendmentSummary: {
+            /** Oldplace */
+            oldPlace: string;
+            /** Newplace */
+            newPlace: string;
+            /** Reason */
+            reason: string;
+            /**
+             * Submittedat
+             * Format: date-time
+             */
+            submittedAt: string;
+        };
+        /** ArrivalReply */
+        ArrivalReply: {
+            /**
+             * Operationid
+             * Format: uuid
+             */
+            operationId: string;
+            vessel: components["schemas"]["VesselSummary"];
+            /** Licencenumber */
+            licenceNumber: string;
+            /** Fishername */
+            fisherName: string;
+            /** Fishery */
+            fishery: string;
+            /** Landingplace */
+            landingPlace: string;
+            /**
+             * Expectedlandat
+             * Format: date-time
+             */
+            expectedLandAt: string;
+            /**
+             * Emergencyreason
+             * @description Set if the trip has an emergency notice.
+             */
+            emergencyReason: string | null;
+            onBoard: components["schemas"]["OnBoard"];
+            /** @description The latest amending notice. */
+            amendment: components["schemas"]["AmendmentSummary"] | null;
+            /**
+             * Latestnoticeid
+             * Format: uuid
+             * @description The notice that last declared the landing.
+             */
+            latestNoticeId: string;
+        };
+        /** ArrivalsPage */
+        ArrivalsPage: {
+            /** Items */
+            items: components["schemas"]["ArrivalReply"][];
+            /** Nextcursor */
+            nextCursor?: string | null;
+            /**
+             * Landingplaces
+             * @description Unaffected by the filter.
+             */
+            landingPlaces: components["schemas"]["LandingPlaceCount"][];
+        };
         /** AssociationBody */
         AssociationBody: {
             /**
@@ -1140,6 +1316,19 @@ export interface components {
              * @description A JPEG, PNG or WebP image of up to 10 MB.
              */
             file: string;
+        };
+        /** BulkAcknowledgementBody */
+        BulkAcknowledgementBody: {
+            /** Submissionids */
+            submissionIds: string[];
+        };
+        /** BulkAcknowledgementReply */
+        BulkAcknowledgementReply: {
+            /**
+             * Acknowledgedids
+             * @description Leaves out those that another officer has acknowledged or queried.
+             */
+            acknowledgedIds: string[];
         };
         /** CatchLine */
         CatchLine: {
@@ -1365,10 +1554,29 @@ export interface components {
             ignoredColumns: string[];
         };
         /**
+         * InboxCounts
+         * @description Submissions that await review. Counting stops at 1,000.
+         */
+        InboxCounts: {
+            /** Emergency */
+            emergency: number;
+            /** Flagged */
+            flagged: number;
+            /** Toreview */
+            toReview: number;
+        };
+        /**
          * IneligibilityCause
          * @enum {string}
          */
         IneligibilityCause: "no_fisher_licence" | "fisher_licence_suspended" | "fisher_licence_expired" | "no_primary_licence" | "primary_licence_suspended" | "primary_licence_expired";
+        /** LandingPlaceCount */
+        LandingPlaceCount: {
+            /** Name */
+            name: string;
+            /** Arrivalcount */
+            arrivalCount: number;
+        };
         /** LandingPlaceRow */
         LandingPlaceRow: {
             /** Name */
@@ -1609,6 +1817,27 @@ export interface components {
         OfficerQueryBody: {
             /** Note */
             note: string;
+        };
+        /** OnBoard */
+        OnBoard: {
+            /**
+             * Source
+             * @description The latest prior or emergency notice or, without one, the catch log.
+             * @enum {string}
+             */
+            source: "notice" | "log";
+            /**
+             * Lines
+             * @description Heaviest first.
+             */
+            lines: components["schemas"]["OnBoardLine"][];
+        };
+        /** OnBoardLine */
+        OnBoardLine: {
+            /** Species */
+            species: string;
+            /** Weightkg */
+            weightKg: number;
         };
         /** OperationReply */
         OperationReply: {
@@ -2699,6 +2928,38 @@ export interface components {
 }
 export type $defs = Record<string, never>;
 export interface operations {
+    list_arrivals: {
+        parameters: {
+            query?: {
+                landingPlace?: string | null;
+                cursor?: number;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ArrivalsPage"];
+                };
+            };
+            /** @description A refusal, with its reason */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorReply"];
+                };
+            };
+        };
+    };
     log_in: {
         parameters: {
             query?: never;
@@ -3027,6 +3288,78 @@ export interface operations {
             };
         };
     };
+    export_submissions: {
+        parameters: {
+            query?: {
+                entityType?: components["schemas"]["EntityType"] | null;
+                kind?: components["schemas"]["NoticeKind"] | null;
+                state?: components["schemas"]["SubmissionState"] | null;
+                flag?: components["schemas"]["Flag"] | "any" | null;
+                fishery?: string | null;
+                /** @description A Brisbane date. */
+                receivedFrom?: string | null;
+                /** @description Inclusive. */
+                receivedTo?: string | null;
+                /** @description A boat's name or mark, a licence number, a fisher or a receipt number. */
+                search?: string;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "text/csv": string;
+                };
+            };
+            /** @description A refusal, with its reason */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "text/csv": components["schemas"]["ErrorReply"];
+                };
+            };
+        };
+    };
+    export_quota_balances: {
+        parameters: {
+            query?: {
+                allSeasons?: boolean;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "text/csv": string;
+                };
+            };
+            /** @description A refusal, with its reason */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "text/csv": components["schemas"]["ErrorReply"];
+                };
+            };
+        };
+    };
     check_health: {
         parameters: {
             query?: never;
@@ -3146,6 +3479,111 @@ export interface operations {
                 };
                 content: {
                     "application/json": components["schemas"]["ImportReport"];
+                };
+            };
+            /** @description A refusal, with its reason */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorReply"];
+                };
+            };
+        };
+    };
+    list_inbox_submissions: {
+        parameters: {
+            query?: {
+                cursor?: string | null;
+                limit?: number;
+                entityType?: components["schemas"]["EntityType"] | null;
+                kind?: components["schemas"]["NoticeKind"] | null;
+                state?: components["schemas"]["SubmissionState"] | null;
+                flag?: components["schemas"]["Flag"] | "any" | null;
+                fishery?: string | null;
+                /** @description A Brisbane date. */
+                receivedFrom?: string | null;
+                /** @description Inclusive. */
+                receivedTo?: string | null;
+                /** @description A boat's name or mark, a licence number, a fisher or a receipt number. */
+                search?: string;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Page_SubmissionReply_"];
+                };
+            };
+            /** @description A refusal, with its reason */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorReply"];
+                };
+            };
+        };
+    };
+    get_inbox_counts: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["InboxCounts"];
+                };
+            };
+            /** @description A refusal, with its reason */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorReply"];
+                };
+            };
+        };
+    };
+    acknowledge_submissions: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["BulkAcknowledgementBody"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["BulkAcknowledgementReply"];
                 };
             };
             /** @description A refusal, with its reason */
