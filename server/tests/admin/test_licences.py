@@ -146,3 +146,15 @@ async def test_withdrawn_symbol_is_refused_on_a_new_notice(fisher, fisher_client
     response = await fisher_client.post("/pre-trip-notices", json=build_pre_trip_notice(fisher))
 
     assert get_outcome(response) == (422, "symbol_not_held")
+
+
+async def test_notice_submitted_before_a_symbol_was_withdrawn_is_accepted(
+    fisher, fisher_client, officer_client
+):
+    notice = build_pre_trip_notice(fisher)
+    path = get_licence_path(fisher.primary_licence)
+    await officer_client.put(f"{path}/symbols", json={"symbols": ["T1"]})
+
+    response = await fisher_client.post("/pre-trip-notices", json=notice)
+
+    assert response.status_code == 201

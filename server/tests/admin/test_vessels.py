@@ -1,5 +1,6 @@
 from tests.support.admin import build_vessel, get_json, get_licence_path, get_outcome
 from tests.support.factories import build_pre_trip_notice
+from tests.support.tracker import build_manual_report
 
 
 async def add_vessel(officer_client, fisher, **fields):
@@ -77,5 +78,16 @@ async def test_notice_submitted_before_a_removal_is_accepted(fisher, fisher_clie
     await officer_client.delete(f"/officer/vessels/{fisher.vessel.id}")
 
     response = await fisher_client.post("/pre-trip-notices", json=notice)
+
+    assert response.status_code == 201
+
+
+async def test_manual_report_submitted_before_a_change_of_primary_vessel_is_accepted(
+    fisher, fisher_client, officer_client
+):
+    report = build_manual_report(fisher.vessel)
+    await add_vessel(officer_client, fisher, isPrimary=True)
+
+    response = await fisher_client.post("/manual-position-reports", json=report)
 
     assert response.status_code == 201

@@ -6,6 +6,7 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from landfall.domain.enums import LicenceType
+from landfall.domain.formatting import format_weight
 from landfall.domain.seasons import Season, list_allocatable_seasons
 from landfall.domain.time import get_now, to_brisbane_date
 from landfall.errors import ConflictError, NotFoundError, RuleError
@@ -94,7 +95,7 @@ async def adjust_allocation(
     licence = await lock_licence(session, unit.licence_id)
     await session.refresh(unit)
     if unit.allocation_kg != body.previous_allocation_kg:
-        current_kg = f"{unit.allocation_kg.normalize():,f} kg"
+        current_kg = format_weight(unit.allocation_kg)
         message = f"This allocation has just been changed to {current_kg}. Check it and try again."
         raise ConflictError("allocation_changed", message)
     if body.allocation_kg == unit.allocation_kg:
