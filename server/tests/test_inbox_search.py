@@ -7,9 +7,9 @@ from tests.support.factories import generate_code, save_records
 from tests.support.inbox import get_inbox_page, list_ids, list_inbox_ids, store_submission
 
 
-@pytest.fixture(params=[0, 1_000], ids=["one scan", "scan per key"], autouse=True)
+@pytest.fixture(params=[0, 100_000], ids=["read by id", "scan"], autouse=True)
 def use_each_search_strategy(request, monkeypatch):
-    monkeypatch.setattr(pages, "MAX_KEYS_READ_SEPARATELY", request.param)
+    monkeypatch.setattr(pages, "SCANNED_PAGE_COUNT", request.param)
 
 
 @pytest.fixture

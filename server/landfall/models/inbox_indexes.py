@@ -29,6 +29,14 @@ Index(
     postgresql_include=["flags", "entity_type", "notice_kind", "state", "fishery"],
     postgresql_where=text("flags <> '{}'"),
 )
+# For a rare flag, which ix_submissions_flagged would be scanned to its end for.
+Index(
+    "ix_submissions_by_flag",
+    Submission.flags,
+    postgresql_using="gin",
+    postgresql_with={"fastupdate": "off"},
+    postgresql_where=text("flags <> '{}'"),
+)
 Index(
     "ix_submissions_flagged_to_review",
     *RECEIPT_ORDER,

@@ -60,3 +60,11 @@ def upgrade() -> None:
         ["received_at", "sequence_number"],
         postgresql_where=sa.text("state = 'received' AND flags <> '{}'"),
     )
+    op.create_index(
+        "ix_submissions_by_flag",
+        "submissions",
+        ["flags"],
+        postgresql_using="gin",
+        postgresql_with={"fastupdate": "off"},
+        postgresql_where=sa.text("flags <> '{}'"),
+    )

@@ -5,6 +5,7 @@ from datetime import date, datetime, time, timedelta
 from sqlalchemy import ColumnElement, text
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from landfall.domain.enums import EntityType
 from landfall.domain.time import BRISBANE
 from landfall.models.submissions import Submission
 from landfall.schemas.inbox import InboxFilters
@@ -28,6 +29,8 @@ def build_filter_conditions(filters: InboxFilters) -> Conditions:
     if filters.entity_type is not None:
         conditions.append(Submission.entity_type == filters.entity_type)
     if filters.kind is not None:
+        # Implied by the kind, and stated so that a contradictory `entity_type` needs no scan.
+        conditions.append(Submission.entity_type == EntityType.QUOTA_NOTICE)
         conditions.append(Submission.notice_kind == filters.kind)
     if filters.state is not None:
         conditions.append(Submission.state == filters.state)

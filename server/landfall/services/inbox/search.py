@@ -2,10 +2,21 @@
 
 from dataclasses import dataclass
 from typing import Any
-from uuid import UUID
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, and_, false, func, select, union
+from sqlalchemy import (
+    BindParameter,
+    ColumnElement,
+    SQLColumnExpression,
+    and_,
+    false,
+    func,
+    literal,
+    select,
+    union,
+)
+from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import InstrumentedAttribute
 
 from landfall.domain.enums import LicenceType
 from landfall.domain.search_text import (
@@ -15,17 +26,15 @@ from landfall.domain.search_text import (
 )
 from landfall.models.accounts import User
 from landfall.models.licences import Licence, Vessel
+from landfall.models.submissions import Submission
 
 
 @dataclass(frozen=True)
-class SearchMatches:
-    vessel_ids: list[UUID]
-    licence_ids: list[UUID]
-    user_ids: list[UUID]
-    sequence_numbers: list[int]
+class SearchMatch:
+    """A submission matches if its `column` is in the SQL array `values`."""
 
-    def count_keys(self) -> int:
-        return len(self.vessel_ids) + len(self.licence_ids) + len(self.user_ids)
+    column: InstrumentedAttribute[Any]
+    values: BindParameter[Any]
 
 
 def match_every_word(name: SQLColumnExpression[Any], words: list[str]) -> ColumnElement[bool]:
@@ -35,7 +44,7 @@ def match_every_word(name: SQLColumnExpression[Any], words: list[str]) -> Column
     return and_(*(searched.contains(word, autoescape=True) for word in words))
 
 
-async def find_search_matches(session: AsyncSession, search: str) -> SearchMatches:
+async def find_search_matches(session: AsyncSession, search: str) -> list[SearchMatch]:
     """Search the small tables, so that submissions are then read by key."""
     words = split_search_words(search)
     has_number = match_every_word(Licence.number, words)
@@ -48,5 +57,14 @@ async def find_search_matches(session: AsyncSession, search: str) -> SearchMatch
     id_arrays = [func.array(ids.scalar_subquery()) for ids in (vessels, licences, users)]
     vessel_ids, licence_ids, user_ids = (await session.execute(select(*id_arrays))).one()
     sequence_number = parse_receipt_number(search)
-    sequence_numbers = [] if sequence_number is None else [sequence_number]
-    return SearchMatches(vessel_ids, licence_ids, user_ids, sequence_numbers)
+    values_by_column: list[tuple[InstrumentedAttribute[Any], list[Any]]] = [
+        (Submission.vessel_id, vessel_ids),
+        (Submission.licence_id, licence_ids),
+        (Submission.user_id, user_ids),
+        (Submission.sequence_number, [] if sequence_number is None else [sequence_number]),
+    ]
+    return [
+        SearchMatch(column, literal(values, ARRAY(column.type)))
+        for column, values in values_by_column
+        if values
+    ]
