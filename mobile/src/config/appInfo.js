@@ -1,0 +1,4 @@
+import Constants from 'expo-constants';
+
+export const appVersion = Constants.expoConfig.version;
+export const { buildNumber } = Constants.expoConfig.extra;

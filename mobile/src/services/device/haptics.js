@@ -1,0 +1,6 @@
+import { NotificationFeedbackType, notificationAsync } from 'expo-haptics';
+
+export const haptics = {
+  signalSuccess: () => notificationAsync(NotificationFeedbackType.Success),
+  signalError: () => notificationAsync(NotificationFeedbackType.Error),
+};
