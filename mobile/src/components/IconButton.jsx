@@ -1,0 +1,22 @@
+import { StyleSheet } from 'react-native';
+import { MIN_TOUCH_SIZE } from '../theme';
+import { Icon } from './Icon';
+import { Touchable } from './Touchable';
+
+/** `label` is what a screen reader announces. */
+export function IconButton({ icon, label, color = 'primary', size = 24, style, ...props }) {
+  return (
+    <Touchable aria-label={label} style={[styles.button, style]} {...props}>
+      <Icon name={icon} color={color} size={size} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    width: MIN_TOUCH_SIZE,
+    height: MIN_TOUCH_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});

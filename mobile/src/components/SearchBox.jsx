@@ -1,0 +1,37 @@
+import { useTranslation } from 'react-i18next';
+import { MAX_NAME_LENGTH } from '../domain/fieldSchemas';
+import { IconButton } from './IconButton';
+import { TextBox } from './InputFrame';
+
+/** A search input. `label` is also its placeholder, and `trailing` is a button at its end. */
+export function SearchBox({ label, value, onChangeText, trailing }) {
+  const { t } = useTranslation();
+  return (
+    <TextBox
+      icon="search-outline"
+      role="searchbox"
+      aria-label={label}
+      placeholder={label}
+      value={value}
+      onChangeText={onChangeText}
+      maxLength={MAX_NAME_LENGTH}
+      autoCapitalize="none"
+      autoCorrect={false}
+      returnKeyType="search"
+      trailing={
+        <>
+          {value !== '' && (
+            <IconButton
+              icon="close-circle"
+              color="textMuted"
+              size={20}
+              label={t('common.clearSearch')}
+              onPress={() => onChangeText('')}
+            />
+          )}
+          {trailing}
+        </>
+      }
+    />
+  );
+}

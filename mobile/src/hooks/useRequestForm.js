@@ -1,0 +1,38 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import { useState } from 'react';
+import { get, useForm } from 'react-hook-form';
+import { useErrorText } from './useApi';
+import { useServices } from './useRuntime';
+
+/**
+ * A form that needs a connection. A refusal shows under its field, or else as `errorText`.
+ * @param {object} options
+ * @param {(values: object) => Promise<void>} options.send Receives the validated values.
+ */
+export function useRequestForm({ schema, initialValues, send }) {
+  const { haptics } = useServices();
+  const getErrorText = useErrorText();
+  const [errorText, setErrorText] = useState(null);
+  const form = useForm({ defaultValues: initialValues, resolver: yupResolver(schema) });
+
+  function showError(error) {
+    const fieldErrors = Object.entries(error.fieldErrors ?? {}).filter(
+      ([name]) => get(initialValues, name) !== undefined,
+    );
+    fieldErrors.forEach(([name, text]) => form.setError(name, { message: { text } }));
+    if (fieldErrors.length === 0) setErrorText(getErrorText(error));
+    haptics.signalError();
+  }
+
+  async function sendValues(values) {
+    setErrorText(null);
+    await send(values).catch(showError);
+  }
+
+  return {
+    form,
+    errorText,
+    isSubmitting: form.formState.isSubmitting,
+    submit: form.handleSubmit(sendValues, haptics.signalError),
+  };
+}
