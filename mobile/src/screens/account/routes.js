@@ -1,0 +1,3 @@
+export const signedOutAccountScreens = {};
+
+export const accountScreens = {};

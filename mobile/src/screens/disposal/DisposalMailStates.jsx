@@ -1,0 +1,3 @@
+export function DisposalMailStates() {
+  return null;
+}

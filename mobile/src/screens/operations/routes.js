@@ -1,0 +1,3 @@
+import { PreTripNoticeScreen } from './PreTripNoticeScreen';
+
+export const operationScreens = { PreTripNotice: PreTripNoticeScreen };

@@ -1,0 +1,3 @@
+export const tepScreens = {};
+
+export const officerTepScreens = {};

@@ -1,0 +1,3 @@
+export function TrackerChip() {
+  return null;
+}

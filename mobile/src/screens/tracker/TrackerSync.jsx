@@ -1,0 +1,3 @@
+export function TrackerSync() {
+  return null;
+}

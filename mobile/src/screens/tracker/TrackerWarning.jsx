@@ -1,0 +1,3 @@
+export function TrackerWarning() {
+  return null;
+}
