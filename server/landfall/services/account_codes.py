@@ -20,11 +20,11 @@ Hello {name},
 
 Fisheries has set up a Landfall account for you.
 
-Open the Landfall app, choose to accept an invitation, and enter this email address and this code:
+Open the Landfall app, tap "Enter your invitation code", and enter this email address and code:
 
 {code}
 
-The code works once, within 14 days. After that, use the app's forgotten password link.
+The code works once, within 14 days. After that, tap "Forgot password?" for a new one.
 """
 
 RESET_TEXT = """\
