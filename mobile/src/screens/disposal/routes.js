@@ -1,1 +1,3 @@
-export const disposalScreens = {};
+import { DisposalScreen } from './DisposalScreen';
+
+export const disposalScreens = { Disposal: DisposalScreen };

@@ -1,1 +1,9 @@
-export const tripScreens = {};
+import { DraftsScreen } from './DraftsScreen';
+import { TripDetailScreen } from './TripDetailScreen';
+import { TripsScreen } from './TripsScreen';
+
+export const tripScreens = {
+  Trips: TripsScreen,
+  TripDetail: TripDetailScreen,
+  Drafts: DraftsScreen,
+};

@@ -1,0 +1,55 @@
+/** The rules of the catch disposal record. A `line` has `species`, `weightKg` and `receiverId`. */
+import { sumExactly } from './numbers';
+import { getLoggedWeights, getNoticeWeights, listCurrentSubmissions } from './operations';
+import { sumWeightsBySpecies } from './submissions';
+
+export const PERSONAL_USE = 'personal_use';
+
+/**
+ * Returns a Map of species code to landed weight: the weight and retained notices of a species
+ * that was weighed, and the log total of any other.
+ */
+export function getLandedWeights(operation) {
+  const noticeWeights = getNoticeWeights(operation, ['weight', 'retained']);
+  const landedWeights = getLoggedWeights(operation);
+  for (const species of getNoticeWeights(operation, ['weight']).keys()) {
+    landedWeights.set(species, noticeWeights.get(species));
+  }
+  return landedWeights;
+}
+
+/** Returns the balance of each landed or assigned species. A negative `remainingKg` is refused. */
+export function listSpeciesBalances(landedWeights, lines) {
+  const assignedWeights = sumWeightsBySpecies(lines);
+  return [...new Set([...landedWeights.keys(), ...assignedWeights.keys()])].map((species) => {
+    const landedKg = landedWeights.get(species) ?? 0;
+    const assignedKg = assignedWeights.get(species) ?? 0;
+    return { species, landedKg, assignedKg, remainingKg: sumExactly([landedKg, -assignedKg]) };
+  });
+}
+
+/** Returns the logged species that need a weight or retained notice and are on none. */
+export function listUnreportedQuotaSpecies(operation, reference) {
+  const noticeWeights = getNoticeWeights(operation, ['weight', 'retained']);
+  return [...getLoggedWeights(operation).keys()].filter((species) => {
+    const category = reference.findQuotaCategory(reference.findSpecies(species)?.quotaCategory);
+    return category?.fisheries.includes(operation.fishery) && !noticeWeights.has(species);
+  });
+}
+
+/** Returns each buyer that `lines` name, once, in the order of their first line. */
+export function listBuyerNumbers(lines) {
+  const receiverIds = new Set(lines.map((line) => line.receiverId));
+  return [...receiverIds].filter((receiverId) => receiverId !== PERSONAL_USE);
+}
+
+/** Returns the buyer numbers on the disposal records of `operations`, which are newest first. */
+export function listRecentBuyerNumbers(operations) {
+  const records = operations.flatMap((item) => listCurrentSubmissions(item, ['disposal_record']));
+  return listBuyerNumbers(records.flatMap((record) => record.content.lines));
+}
+
+/** Returns a typed buyer number as the register holds it. */
+export function normaliseBuyerNumber(text) {
+  return text.trim().toUpperCase();
+}

@@ -1,0 +1,70 @@
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Divider } from '../../components/Divider';
+import { SelectField } from '../../components/form/SelectField';
+import { TextField } from '../../components/form/TextField';
+import { IconButton } from '../../components/IconButton';
+import { useReceivers } from '../../hooks/useReceivers';
+import { useReference } from '../../hooks/useReference';
+import { useTheme } from '../../theme';
+import { useReceiverChoices } from './useReceiverChoices';
+
+/** The receiver, weight and price of the line `name`. `lineNumber` counts within its species. */
+export function DisposalLineFields({ name, species, lineNumber, onRemove }) {
+  const { t } = useTranslation();
+  const { isLargeText } = useTheme();
+  const { isUnregistered } = useReceivers();
+  const { pickerProps } = useReceiverChoices();
+  const receiverId = useWatch({ name: `${name}.receiverId` });
+  const labelValues = { species: useReference().getSpeciesName(species), lineNumber };
+
+  return (
+    <View style={styles.line}>
+      <Divider />
+      <SelectField
+        name={`${name}.receiverId`}
+        label={t('submission.labels.receiver')}
+        icon="storefront-outline"
+        hint={receiverId && isUnregistered(receiverId) ? t('disposal.unregisteredHint') : null}
+        {...pickerProps}
+      />
+      <View style={[styles.amounts, !isLargeText && styles.row]}>
+        <View style={!isLargeText && styles.cell}>
+          <TextField
+            isNumeric
+            name={`${name}.weightKg`}
+            label={t('disposal.weight')}
+            aria-label={t('disposal.weightOf', labelValues)}
+            unit={t('fields.kg')}
+          />
+        </View>
+        <View style={!isLargeText && styles.cell}>
+          <TextField
+            isNumeric
+            name={`${name}.priceAud`}
+            label={t('disposal.price')}
+            aria-label={t('disposal.priceOf', labelValues)}
+            icon="logo-usd"
+          />
+        </View>
+      </View>
+      <IconButton
+        icon="close"
+        size={20}
+        color="textMuted"
+        label={t('disposal.removeLine', labelValues)}
+        onPress={onRemove}
+        style={styles.removeButton}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { gap: 10, paddingBottom: 4 },
+  amounts: { gap: 12 },
+  row: { flexDirection: 'row' },
+  cell: { flex: 1 },
+  removeButton: { position: 'absolute', top: -4, right: -14 },
+});
