@@ -24,13 +24,11 @@ import { findFreePort, generateSecret, isPortOpen, probePort } from './support/p
 
 const ALL_INTERFACES = '0.0.0.0';
 const DEFAULT_REDIS_PORT = 6379;
-const {
-  // Every interface, so that a phone on the same network reaches the API.
-  API_HOST = ALL_INTERFACES,
-  API_PORT = '8000',
-  APP_PORT = '8081',
-  DATABASE_URL = 'postgresql:///landfall_dev',
-} = process.env;
+// Every interface by default, so that a phone on the same network reaches the API.
+const API_HOST = process.env.API_HOST ?? ALL_INTERFACES;
+const API_PORT = process.env.API_PORT ?? '8000';
+const APP_PORT = process.env.APP_PORT ?? '8081';
+const DATABASE_URL = process.env.DATABASE_URL ?? 'postgresql:///landfall_dev';
 const API_URL = `http://${API_HOST === ALL_INTERFACES ? LOOPBACK_HOST : API_HOST}:${API_PORT}`;
 
 function exitWithMessage(message) {
