@@ -15,6 +15,8 @@ export const test = baseTest.extend({
   /** With `test.use({ hasEmptyDatabase: true })`, each test gets a server with no users. */
   hasEmptyDatabase: [false, { option: true }],
 
+  hidesSwitches: [true, { option: true }],
+
   backend: [
     async ({ hasEmptyDatabase }, provide) => {
       if (!hasEmptyDatabase) return provide(JSON.parse(process.env.E2E_SHARED_BACKEND));
@@ -26,14 +28,17 @@ export const test = baseTest.extend({
   ],
 
   /** Connects a browser context to the app and the server. An uncaught error fails the test. */
-  prepareContext: async ({ backend, baseURL }, provide) => {
+  prepareContext: async ({ backend, baseURL, hidesSwitches }, provide) => {
     const uncaughtErrors = [];
     await provide(async (context) => {
       context.on('weberror', (webError) => uncaughtErrors.push(webError.error().stack));
       await serveWebBuild(context, baseURL);
-      await context.addInitScript((apiUrl) => {
-        globalThis.landfallTestRun = { apiUrl };
-      }, backend.apiUrl);
+      await context.addInitScript(
+        (testRun) => {
+          globalThis.landfallTestRun = testRun;
+        },
+        { apiUrl: backend.apiUrl, hidesSwitches },
+      );
     });
     expect(uncaughtErrors, 'uncaught page errors').toEqual([]);
   },
