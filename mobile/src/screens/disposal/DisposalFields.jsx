@@ -86,11 +86,11 @@ export function DisposalFields({ landedWeights }) {
         >
           {lines
             .filter(({ species }) => species === balance.species)
-            .map(({ id, species, index }, indexInSpecies) => (
+            .map(({ id, index }, indexInSpecies) => (
               <DisposalLineFields
                 key={id}
                 name={`lines.${index}`}
-                species={species}
+                balance={balance}
                 lineNumber={indexInSpecies + 1}
                 onRemove={() => remove(index)}
               />

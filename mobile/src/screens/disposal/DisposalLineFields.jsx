@@ -1,4 +1,5 @@
-import { useWatch } from 'react-hook-form';
+import { useEffect } from 'react';
+import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Divider } from '../../components/Divider';
@@ -10,14 +11,23 @@ import { useReference } from '../../hooks/useReference';
 import { useTheme } from '../../theme';
 import { useReceiverChoices } from './useReceiverChoices';
 
+/** The form validates only the edited field, but another line can resolve this one's error. */
+function useErrorRevalidation(fieldName, remainingKg) {
+  const { getFieldState, trigger } = useFormContext();
+  useEffect(() => {
+    if (getFieldState(fieldName).invalid) trigger(fieldName);
+  }, [fieldName, remainingKg, getFieldState, trigger]);
+}
+
 /** The receiver, weight and price of the line `name`. `lineNumber` counts within its species. */
-export function DisposalLineFields({ name, species, lineNumber, onRemove }) {
+export function DisposalLineFields({ name, balance, lineNumber, onRemove }) {
   const { t } = useTranslation();
   const { isLargeText } = useTheme();
   const { isUnregistered } = useReceivers();
   const { pickerProps } = useReceiverChoices();
   const receiverId = useWatch({ name: `${name}.receiverId` });
-  const labelValues = { species: useReference().getSpeciesName(species), lineNumber };
+  const labelValues = { species: useReference().getSpeciesName(balance.species), lineNumber };
+  useErrorRevalidation(`${name}.weightKg`, balance.remainingKg);
 
   return (
     <View style={styles.line}>

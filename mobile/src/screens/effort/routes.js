@@ -1,1 +1,4 @@
-export const effortScreens = {};
+import { CatchLogScreen } from './CatchLogScreen';
+import { EffortDayScreen } from './EffortDayScreen';
+
+export const effortScreens = { CatchLog: CatchLogScreen, EffortDay: EffortDayScreen };
