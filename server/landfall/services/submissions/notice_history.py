@@ -1,11 +1,12 @@
 """Reading an operation's notices, and storing the state that a new one leads to."""
 
-from collections.abc import Collection
+from collections.abc import Collection, Sequence
 from dataclasses import dataclass
 from datetime import datetime
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import bindparam, select, update
+from sqlalchemy import bindparam, or_, select, update
 
 from landfall.domain.enums import EntityType, OperationStatus
 from landfall.domain.operation_history import (
@@ -21,6 +22,12 @@ from landfall.models.submissions import Submission
 from landfall.services.submissions.lookups import build_operation_not_found_error
 from landfall.services.submissions.types import SubmissionContext
 
+NOTICE_TYPES = [
+    EntityType.PRE_TRIP_NOTICE,
+    EntityType.QUOTA_NOTICE,
+    EntityType.AMENDING_NOTICE,
+    EntityType.DISPOSAL_RECORD,
+]
 SELECT_NOTICES = (
     select(
         Submission.id,
@@ -34,9 +41,7 @@ SELECT_NOTICES = (
     )
     .where(
         Submission.operation_id == bindparam("operation_id"),
-        Submission.entity_type != EntityType.EFFORT_DAY,
-        Submission.entity_type != EntityType.TEP_REPORT,
-        Submission.entity_type != EntityType.MANUAL_POSITION_REPORT,
+        or_(*[Submission.entity_type == entity_type for entity_type in NOTICE_TYPES]),
     )
     .order_by(Submission.sequence_number)
 )
@@ -60,14 +65,18 @@ async def get_notice_history(context: SubmissionContext, operation_id: UUID) -> 
     rows = result.all()
     if not rows or rows[0].licence_id != context.licence_id:
         raise build_operation_not_found_error()
+    return build_notice_history(rows)
 
+
+def build_notice_history(rows: Sequence[Any]) -> NoticeHistory:
+    """`rows` are those of `SELECT_NOTICES`, or objects with the same attributes."""
     notices = [
         parse_notice(row.id, row.entity_type, min(row.submitted_at, row.received_at), row.content)
         for row in rows
     ]
     depart_at = datetime.fromisoformat(rows[0].content["departAt"])
     return NoticeHistory(
-        operation_id=operation_id,
+        operation_id=rows[0].id,
         vessel_id=rows[0].vessel_id,
         fishery=rows[0].fishery,
         started_at=min(depart_at, notices[0].submitted_at),

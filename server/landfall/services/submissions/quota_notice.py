@@ -5,7 +5,7 @@ from datetime import datetime
 from landfall.domain import quota_notice_rules as rules
 from landfall.domain.enums import EntityType, Flag, NoticeKind, OperationStatus
 from landfall.domain.notice_flags import has_lead_time, is_same_place, list_forecast_flags
-from landfall.domain.operation_history import Notice, parse_notice
+from landfall.domain.operation_history import FORECAST_KINDS, Notice, parse_notice
 from landfall.domain.time import MAX_CLOCK_SKEW
 from landfall.schemas.submission_bodies import QuotaNoticeBody
 from landfall.services.submissions.notice_history import (
@@ -22,12 +22,11 @@ from landfall.services.submissions.quota_debits import (
 )
 from landfall.services.submissions.types import Acceptance, SubmissionContext, SubmissionType
 
-ALLOWED_STATUSES = {
-    NoticeKind.PRIOR: [OperationStatus.ACTIVE],
-    NoticeKind.EMERGENCY: [OperationStatus.ACTIVE],
-    NoticeKind.WEIGHT: [OperationStatus.ACTIVE, OperationStatus.LANDED],
-    NoticeKind.RETAINED: [OperationStatus.ACTIVE, OperationStatus.LANDED],
-}
+
+def get_allowed_statuses(notice: Notice) -> list[OperationStatus]:
+    if notice.kind in FORECAST_KINDS:
+        return [OperationStatus.ACTIVE]
+    return [OperationStatus.ACTIVE, OperationStatus.LANDED]
 
 
 async def check_quota_notice(context: SubmissionContext, body: QuotaNoticeBody) -> Acceptance:
@@ -35,13 +34,7 @@ async def check_quota_notice(context: SubmissionContext, body: QuotaNoticeBody) 
     notice = parse_notice(
         body.id, EntityType.QUOTA_NOTICE, context.submitted_at, body.dump_content()
     )
-    check_operation_status(history, notice, ALLOWED_STATUSES[body.kind])
-    rules.check_lines(notice, body.nil_catch)
-    rules.check_forecast(notice, body.reason)
-    # A phone that is a moment fast reports "landed now" as a time after the receipt.
-    latest_landing = min(body.submitted_at, context.received_at + MAX_CLOCK_SKEW)
-    rules.check_landing_time(notice, history.started_at, latest_landing)
-    rules.check_correction(notice, body.reason, history.notices)
+    check_notice_rules(notice, body, history, context.received_at)
     counted_on = rules.get_counted_date(notice, history.notices)
     debits = await list_debits(context, notice, history.fishery, counted_on)
 
@@ -49,10 +42,9 @@ async def check_quota_notice(context: SubmissionContext, body: QuotaNoticeBody) 
         await store_debits(context, notice, debits)
         await update_operation(context, history, notice)
 
-    is_overtaken = history.state.status not in ALLOWED_STATUSES[body.kind]
     return Acceptance(
         apply_effect=apply_notice,
-        flags=list_flags(notice, history, debits, context.received_at, is_overtaken),
+        flags=list_flags(notice, history, debits, context.received_at),
         operation_id=history.operation_id,
         vessel_id=history.vessel_id,
         fishery=history.fishery,
@@ -61,15 +53,24 @@ async def check_quota_notice(context: SubmissionContext, body: QuotaNoticeBody) 
     )
 
 
+def check_notice_rules(
+    notice: Notice, body: QuotaNoticeBody, history: NoticeHistory, received_at: datetime
+) -> None:
+    check_operation_status(history, notice, get_allowed_statuses(notice))
+    rules.check_lines(notice, body.nil_catch)
+    rules.check_forecast(notice, body.reason)
+    # A phone that is a moment fast reports "landed now" as a time after the receipt.
+    latest_landing = min(body.submitted_at, received_at + MAX_CLOCK_SKEW)
+    rules.check_landing_time(notice, history.started_at, latest_landing)
+    rules.check_correction(notice, body.reason, history.notices)
+
+
 def list_flags(
-    notice: Notice,
-    history: NoticeHistory,
-    debits: list[Debit],
-    received_at: datetime,
-    is_overtaken: bool,
+    notice: Notice, history: NoticeHistory, debits: list[Debit], received_at: datetime
 ) -> list[Flag]:
-    """`is_overtaken` is true if the operation landed or closed before `notice` arrived."""
     flags = []
+    # The operation landed or closed while the notice was on its way.
+    is_overtaken = history.state.status not in get_allowed_statuses(notice)
     is_late_prior = notice.kind is NoticeKind.PRIOR and not has_lead_time(
         notice.expected_land_at, received_at
     )
