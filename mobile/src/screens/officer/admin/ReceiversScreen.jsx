@@ -1,0 +1,72 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/Button';
+import { EmptyState } from '../../../components/EmptyState';
+import { ItemList } from '../../../components/ItemList';
+import { ListRow } from '../../../components/ListRow';
+import { ScreenFrame } from '../../../components/Screen';
+import { SearchBox } from '../../../components/SearchBox';
+import { StatusPill } from '../../../components/StatusPill';
+import { useReceiverSearch } from '../../../hooks/useAdminReads';
+import { ReceiverSheet } from './forms/ReceiverSheet';
+import { StaleDataBanner } from './StaleDataBanner';
+
+function ReceiverRow({ receiver, onPress }) {
+  const { t } = useTranslation();
+  return (
+    <ListRow
+      icon="storefront-outline"
+      tone={receiver.isActive ? 'info' : 'neutral'}
+      title={receiver.name}
+      subtitle={`${receiver.buyerNumber} · ${receiver.email}`}
+      onPress={onPress}
+    >
+      {!receiver.isActive && (
+        <StatusPill tone="neutral" icon="ban-outline" label={t('admin.receivers.inactive')} />
+      )}
+    </ListRow>
+  );
+}
+
+export function ReceiversScreen() {
+  const { t } = useTranslation();
+  const [search, setSearch] = useState('');
+  const [sheetProps, setSheetProps] = useState(null);
+  const { query, items } = useReceiverSearch(search);
+  const emptyKey = search ? 'noMatches' : 'empty';
+  return (
+    <ScreenFrame
+      title={t('admin.links.Receivers.title')}
+      footer={
+        <Button icon="add" label={t('admin.receivers.add')} onPress={() => setSheetProps({})} />
+      }
+    >
+      <ItemList
+        query={query}
+        items={items}
+        keyExtractor={(receiver) => receiver.buyerNumber}
+        header={
+          <>
+            <SearchBox
+              label={t('admin.receivers.search')}
+              value={search}
+              onChangeText={setSearch}
+            />
+            <StaleDataBanner query={query} />
+          </>
+        }
+        renderItem={(receiver) => (
+          <ReceiverRow receiver={receiver} onPress={() => setSheetProps({ receiver })} />
+        )}
+        empty={
+          <EmptyState
+            icon="storefront-outline"
+            title={t(`admin.receivers.${emptyKey}.title`)}
+            hint={t(`admin.receivers.${emptyKey}.hint`)}
+          />
+        }
+      />
+      {sheetProps && <ReceiverSheet {...sheetProps} onClose={() => setSheetProps(null)} />}
+    </ScreenFrame>
+  );
+}
