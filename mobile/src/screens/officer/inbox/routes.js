@@ -1,1 +1,7 @@
-export const inboxScreens = {};
+import { ExportsScreen } from './ExportsScreen';
+import { OfficerSubmissionScreen } from './OfficerSubmissionScreen';
+
+export const inboxScreens = {
+  OfficerSubmission: OfficerSubmissionScreen,
+  Exports: ExportsScreen,
+};

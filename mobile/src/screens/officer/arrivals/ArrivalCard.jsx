@@ -1,0 +1,139 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { Card } from '../../../components/Card';
+import { ChipRow } from '../../../components/Chip';
+import { Divider } from '../../../components/Divider';
+import { Icon } from '../../../components/Icon';
+import { SpacedRow } from '../../../components/SpacedRow';
+import { StatusPill } from '../../../components/StatusPill';
+import { formatKg } from '../../../domain/numbers';
+import { sumLineWeights } from '../../../domain/submissions';
+import { toMs } from '../../../domain/time';
+import { useNow } from '../../../hooks/useNow';
+import { useReference } from '../../../hooks/useReference';
+import { useTimeText } from '../../../hooks/useTimeText';
+import { createThemedStyles } from '../../../theme';
+
+function CountdownPill({ expectedLandAt }) {
+  const { t } = useTranslation();
+  const { formatDuration } = useTimeText();
+  const remainingMs = toMs(expectedLandAt) - useNow();
+  const duration = formatDuration(Math.abs(remainingMs));
+  return remainingMs < 0 ? (
+    <StatusPill tone="warning" icon="alarm-outline" label={t('arrivals.overdue', { duration })} />
+  ) : (
+    <StatusPill tone="info" icon="time-outline" label={t('arrivals.landingIn', { duration })} />
+  );
+}
+
+function FactRow({ icon, color = 'text', title, text }) {
+  const styles = useStyles();
+  return (
+    <View style={styles.fact}>
+      <Icon name={icon} color={color === 'text' ? 'textMuted' : color} />
+      <View style={styles.factText}>
+        <AppText variant="label" color={color}>
+          {title}
+        </AppText>
+        <AppText variant="secondary" color="textMuted">
+          {text}
+        </AppText>
+      </View>
+    </View>
+  );
+}
+
+function OnBoardRow({ onBoard: { source, lines } }) {
+  const { t } = useTranslation();
+  const { getSpeciesName } = useReference();
+  if (lines.length === 0) {
+    return (
+      <FactRow
+        icon="fish-outline"
+        title={t('arrivals.noCatch')}
+        text={t(`arrivals.noCatchHints.${source}`)}
+      />
+    );
+  }
+  return (
+    <FactRow
+      icon="fish-outline"
+      title={t(`arrivals.onBoard.${source}`, { weight: formatKg(sumLineWeights(lines)) })}
+      text={lines
+        .map((line) => `${getSpeciesName(line.species)} ${formatKg(line.weightKg)}`)
+        .join(' · ')}
+    />
+  );
+}
+
+/** `isOpen` marks the card whose notice is beside the list. */
+export function ArrivalCard({ arrival, isOpen, onPress }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { formatShortTime } = useTimeText();
+  const { vessel, emergencyReason, amendment } = arrival;
+  return (
+    <Card
+      onPress={onPress}
+      style={[styles.card, emergencyReason && styles.emergency, isOpen && styles.open]}
+    >
+      <View>
+        <SpacedRow>
+          <AppText variant="title" style={styles.heading}>
+            {vessel.name}
+          </AppText>
+          <AppText variant="title" style={styles.heading}>
+            {formatShortTime(arrival.expectedLandAt, { isMidSentence: false })}
+          </AppText>
+        </SpacedRow>
+        <SpacedRow>
+          <AppText variant="secondary" color="textMuted" style={styles.heading}>
+            {`${vessel.mark} · ${arrival.fisherName}`}
+          </AppText>
+          <AppText variant="label" color="info" style={styles.heading}>
+            {arrival.landingPlace}
+          </AppText>
+        </SpacedRow>
+      </View>
+      <ChipRow>
+        {emergencyReason && (
+          <StatusPill tone="danger" icon="warning-outline" label={t('arrivals.emergency')} />
+        )}
+        <CountdownPill expectedLandAt={arrival.expectedLandAt} />
+      </ChipRow>
+      <Divider />
+      {emergencyReason && (
+        <FactRow
+          icon="warning-outline"
+          color="danger"
+          title={t('submission.kinds.emergency')}
+          text={emergencyReason}
+        />
+      )}
+      {amendment && (
+        <FactRow
+          icon="swap-horizontal-outline"
+          color="warning"
+          title={t(
+            amendment.oldPlace === amendment.newPlace
+              ? 'arrivals.timeChanged'
+              : 'arrivals.placeChanged',
+            amendment,
+          )}
+          text={amendment.reason}
+        />
+      )}
+      <OnBoardRow onBoard={arrival.onBoard} />
+    </Card>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  card: { padding: 14, borderWidth: 2, borderColor: colors.surface },
+  emergency: { borderColor: colors.danger },
+  open: { borderColor: colors.primary },
+  heading: { flexShrink: 1 },
+  fact: { flexDirection: 'row', gap: 12 },
+  factText: { flex: 1 },
+}));
