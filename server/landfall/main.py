@@ -1,6 +1,7 @@
 """The API application. Serve it with `uvicorn landfall.main:create_app --factory`."""
 
 import asyncio
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
@@ -27,6 +28,9 @@ async def manage_resources(app: FastAPI) -> AsyncIterator[None]:
     app.state.session_factory = create_session_factory(engine)
     app.state.change_listener = ChangeListener(settings.database_url)
     listener_task = asyncio.create_task(app.state.change_listener.listen_until_cancelled())
+    # Start-up objects live for ever. Scanning them would add a long pause to each full collection.
+    gc.collect()
+    gc.freeze()
     yield
     listener_task.cancel()
     await asyncio.wait([listener_task])

@@ -9,6 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from landfall.domain.enums import NoticeKind
 from landfall.domain.receipt_number import format_receipt_number
+from landfall.domain.time import get_now
 from landfall.errors import NotFoundError
 from landfall.models.accounts import User
 from landfall.models.licences import Vessel
@@ -17,7 +18,7 @@ from landfall.models.reference import QuotaCategory
 from landfall.models.submissions import Submission
 from landfall.schemas.base import Page
 from landfall.schemas.quota import QuotaNoticeEntry, QuotaReply, QuotaUnitReply
-from landfall.services.eligibility import get_current_licence_id
+from landfall.services.eligibility import SELECT_CURRENT_LICENCE_ID, get_current_licence_id
 
 RECENT_NOTICE_COUNT = 20
 
@@ -62,7 +63,9 @@ notice_summary = select(
     ).label("recent_notice_ids"),
     func.max(recent_notices.c.received_at).label("last_notice_received_at"),
 ).subquery()
-licence_balances = SELECT_BALANCES.where(QuotaUnit.licence_id == bindparam("licence_id")).subquery()
+licence_balances = SELECT_BALANCES.where(
+    QuotaUnit.licence_id == SELECT_CURRENT_LICENCE_ID.scalar_subquery()
+).subquery()
 # One statement reads one snapshot. A licence with no units gives one row with a null `id`.
 SELECT_OWN_QUOTA = (
     select(notice_summary, licence_balances)
@@ -82,8 +85,7 @@ async def list_quota_units(
 
 
 async def get_own_quota(session: AsyncSession, user_id: UUID) -> QuotaReply:
-    licence_id = await get_current_licence_id(session, user_id)
-    result = await session.execute(SELECT_OWN_QUOTA, {"user_id": user_id, "licence_id": licence_id})
+    result = await session.execute(SELECT_OWN_QUOTA, {"user_id": user_id, "now": get_now()})
     rows = result.all()
     return QuotaReply(
         items=[QuotaUnitReply.model_validate(row._asdict()) for row in rows if row.id],
