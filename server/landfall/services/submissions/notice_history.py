@@ -20,6 +20,7 @@ from landfall.errors import ConflictError
 from landfall.models.operations import Operation
 from landfall.models.submissions import Submission
 from landfall.services.submissions.lookups import build_operation_not_found_error
+from landfall.services.submissions.operation_records import check_not_closed
 from landfall.services.submissions.types import SubmissionContext
 
 NOTICE_TYPES = [
@@ -93,8 +94,7 @@ def check_operation_status(
         return
     if derive_state_at(history.notices, notice.submitted_at).status in allowed_statuses:
         return
-    if history.state.status is OperationStatus.CLOSED:
-        raise ConflictError("operation_closed", "This trip is closed and cannot be changed.")
+    check_not_closed(history.state.status)
     raise ConflictError("operation_not_active", "This trip has already landed.")
 
 
