@@ -7,21 +7,28 @@ import { ChipRow } from './Chip';
 import { Divider } from './Divider';
 import { Icon } from './Icon';
 import { IconTile } from './IconTile';
+import { SpacedRow } from './SpacedRow';
 import { Touchable } from './Touchable';
 
 /**
- * A row with an icon tile, a title and a subtitle. `trailing` takes the chevron's position, and
- * moves under the text on a compact screen. `children` are pills under the text.
+ * A row with an icon tile, a title and a subtitle. `status` shares the title's line while it fits.
+ * `trailing` takes the chevron's position, and moves under the text when the text is large.
+ * `children` are pills under the text.
  */
-export function ListRow({ icon, tone, title, subtitle, trailing, children, ...props }) {
-  const { isCompact } = useTheme();
+export function ListRow({ icon, tone, title, subtitle, status, trailing, children, ...props }) {
+  const { isLargeText } = useTheme();
   const Container = props.onPress ? Touchable : View;
-  const hasPills = Children.toArray(children).length > 0 || Boolean(isCompact && trailing);
+  const hasPills = Children.toArray(children).length > 0 || Boolean(isLargeText && trailing);
   return (
     <Container style={styles.row} {...props}>
       {icon && <IconTile icon={icon} tone={tone} />}
       <View style={styles.text}>
-        <AppText variant="bodyStrong">{title}</AppText>
+        <SpacedRow style={styles.titleRow}>
+          <AppText variant="bodyStrong" style={styles.title}>
+            {title}
+          </AppText>
+          {status}
+        </SpacedRow>
         {Boolean(subtitle) && (
           <AppText variant="secondary" color="textMuted">
             {subtitle}
@@ -29,13 +36,13 @@ export function ListRow({ icon, tone, title, subtitle, trailing, children, ...pr
         )}
         {hasPills && (
           <ChipRow style={styles.pills}>
-            {isCompact && trailing}
+            {isLargeText && trailing}
             {children}
           </ChipRow>
         )}
       </View>
-      {!isCompact && trailing}
-      {props.onPress && !trailing && <Icon name="chevron-forward" />}
+      {!isLargeText && trailing}
+      {props.onPress && !trailing && !status && <Icon name="chevron-forward" />}
     </Container>
   );
 }
@@ -63,6 +70,8 @@ const styles = StyleSheet.create({
     paddingVertical: 12,
   },
   text: { flex: 1 },
+  titleRow: { columnGap: 8 },
+  title: { flexShrink: 1 },
   pills: { marginTop: 6 },
   card: { gap: 0, paddingVertical: 4 },
 });

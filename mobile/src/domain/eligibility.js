@@ -1,4 +1,6 @@
-import { toBrisbaneDate } from './time';
+import { countDaysBetween, toBrisbaneDate } from './time';
+
+const EXPIRY_WARNING_DAYS = 30;
 
 /** Returns the licence's status at `nowMs`, which can be later than the last sync. */
 export function getLicenceStatus(licence, nowMs) {
@@ -13,4 +15,10 @@ export function getIneligibilityCause(authorities, nowMs) {
     (licence) => getLicenceStatus(licence, nowMs) === 'expired',
   );
   return expiredLicence ? `${expiredLicence.type}_licence_expired` : null;
+}
+
+/** Whether `licence` is active and expires within the warning period. */
+export function isExpiringSoon(licence, nowMs) {
+  const remainingDays = countDaysBetween(toBrisbaneDate(nowMs), licence.expiry);
+  return getLicenceStatus(licence, nowMs) === 'active' && remainingDays <= EXPIRY_WARNING_DAYS;
 }

@@ -21,7 +21,9 @@ export function findLatestSubmission(submissions) {
 /** Returns the operation's submissions of `kinds` that are neither failed nor corrected. */
 export function listCurrentSubmissions({ submissions }, kinds) {
   const validSubmissions = listValidSubmissions(submissions, kinds);
-  const supersededIds = new Set(validSubmissions.map(({ content }) => content.supersedesId));
+  const supersededIds = new Set(
+    validSubmissions.map(({ content }) => content.supersedesId).filter(Boolean),
+  );
   return validSubmissions.filter((submission) => !supersededIds.has(submission.id));
 }
 
@@ -64,7 +66,9 @@ export function buildOperation(submissions) {
   const findLatestContent = (kinds) =>
     findLatestSubmission(listValidSubmissions(planSubmissions, kinds))?.content;
   const latestPlan = findLatestContent(['prior', 'emergency', 'amending_notice']);
-  const [weightNotice] = listCurrentSubmissions({ submissions }, ['weight']);
+  const landingTimes = listCurrentSubmissions({ submissions }, ['weight']).map(
+    ({ content }) => content.landedAt,
+  );
 
   return {
     id: preTripNotice.id,
@@ -78,7 +82,7 @@ export function buildOperation(submissions) {
     landingPlace: findLatestContent(['amending_notice'])?.newPlace ?? landingPlace,
     expectedLandAt:
       latestPlan?.newExpectedAt ?? latestPlan?.expectedLandAt ?? expectedLandAt ?? null,
-    landedAt: weightNotice?.content.landedAt ?? null,
+    landedAt: landingTimes.sort((first, second) => toMs(first) - toMs(second))[0] ?? null,
   };
 }
 

@@ -1,30 +1,55 @@
 /** Quota balances as the phone knows them: the last synced ones, plus its own later notices. */
 import { sumExactly } from './numbers';
-import { countsTowardsQuota, isReceived, isWaitingToSend } from './submissions';
+import { countsTowardsQuota, isReceived, isWaitingToSend, sumLineWeights } from './submissions';
 import { toBrisbaneDate, toMs } from './time';
 
 export function coversDate(unit, calendarDate) {
   return unit.startsOn <= calendarDate && calendarDate <= unit.endsOn;
 }
 
+/** Returns the date that decides the season. A retained notice keeps that of its first version. */
+export function getCountedDate(notice, findSubmission) {
+  const { kind, landedAt, supersedesId } = notice.content;
+  if (kind === 'weight') return toBrisbaneDate(landedAt);
+  const supersededNotice = findSubmission(supersedesId);
+  return supersededNotice
+    ? getCountedDate(supersededNotice, findSubmission)
+    : toBrisbaneDate(notice.submittedAt);
+}
+
 /** Returns the weight of `notice` that counts towards `unit`. */
-export function getNoticeWeightInUnit(notice, unit, findSpecies) {
-  const { kind, landedAt, lines } = notice.content;
-  const countedOn = toBrisbaneDate(kind === 'weight' ? landedAt : notice.submittedAt);
-  if (!coversDate(unit, countedOn)) return 0;
-  const unitLines = lines.filter(
-    (line) => findSpecies(line.species)?.quotaCategory === unit.category,
+export function getWeightInUnit(notice, unit, { findSpecies, findSubmission }) {
+  if (!coversDate(unit, getCountedDate(notice, findSubmission))) return 0;
+  return sumLineWeights(
+    notice.content.lines.filter(
+      (line) => findSpecies(line.species)?.quotaCategory === unit.category,
+    ),
   );
-  return sumExactly(unitLines.map((line) => line.weightKg));
 }
 
 /** Returns by how much `notice` changes the unit's reported weight. A correction can lower it. */
-export function getReportedChange(notice, unit, { findSpecies, findSubmission }) {
-  const supersededNotice = findSubmission(notice.content.supersedesId);
+export function getReportedChange(notice, unit, lookups) {
+  const supersededNotice = lookups.findSubmission(notice.content.supersedesId);
   return sumExactly([
-    getNoticeWeightInUnit(notice, unit, findSpecies),
-    supersededNotice ? -getNoticeWeightInUnit(supersededNotice, unit, findSpecies) : 0,
+    getWeightInUnit(notice, unit, lookups),
+    supersededNotice ? -getWeightInUnit(supersededNotice, unit, lookups) : 0,
   ]);
+}
+
+/** Whether `species` needs quota when it is taken in `fishery`. */
+export function isQuotaSpecies(species, fishery, { findSpecies, findQuotaCategory }) {
+  const category = findQuotaCategory(findSpecies(species)?.quotaCategory);
+  return category?.fisheries.includes(fishery) ?? false;
+}
+
+/** Splits `units` by where their seasons lie relative to `nowMs`. */
+export function groupUnitsBySeason(units, nowMs) {
+  const today = toBrisbaneDate(nowMs);
+  return {
+    current: units.filter((unit) => coversDate(unit, today)),
+    upcoming: units.filter((unit) => unit.startsOn > today),
+    earlier: units.filter((unit) => unit.endsOn < today),
+  };
 }
 
 /** A notice whose reply was lost is still queued, although the balances already count it. */

@@ -13,6 +13,7 @@ import { disposalScreens } from '../screens/disposal/routes';
 import { effortScreens } from '../screens/effort/routes';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { NoticesScreen } from '../screens/notices/NoticesScreen';
+import { PriorReminders } from '../screens/notices/PriorReminders';
 import { noticeScreens } from '../screens/notices/routes';
 import { operationScreens } from '../screens/operations/routes';
 import { OutboxScreen } from '../screens/outbox/OutboxScreen';
@@ -97,6 +98,7 @@ export function FisherNavigator() {
       <ScreenStack screens={SCREENS} />
       {/* These render nothing. They keep offline data and reminders current on every screen. */}
       <OutboxSync />
+      <PriorReminders />
       <TrackerSync />
       <ReceiverSync />
     </>

@@ -11,7 +11,7 @@ export function SubmissionRow({ submission, subtitle, ...rowProps }) {
       tone={STATE_APPEARANCES[submission.state].tone}
       title={title}
       subtitle={subtitle ?? summary}
-      trailing={<SubmissionStatePill state={submission.state} />}
+      status={<SubmissionStatePill state={submission.state} />}
       {...rowProps}
     />
   );

@@ -1,1 +1,7 @@
-export const noticeScreens = {};
+import { AmendingNoticeScreen } from './AmendingNoticeScreen';
+import { QuotaNoticeScreen } from './QuotaNoticeScreen';
+
+export const noticeScreens = {
+  QuotaNotice: QuotaNoticeScreen,
+  AmendingNotice: AmendingNoticeScreen,
+};

@@ -24,7 +24,7 @@ export function DeliveryStatus({ item }) {
   function describeStatus() {
     if (item.state === 'sending') return t('outbox.delivery.sending');
     if (blockingItem) {
-      const title = t(`submission.kinds.${getSubmissionKind(blockingItem)}`).toLowerCase();
+      const title = t(`submission.kindsInSentence.${getSubmissionKind(blockingItem)}`);
       return t('outbox.delivery.blocked', { title });
     }
     if (!isConnected) return t('outbox.delivery.noSignal');

@@ -11,6 +11,7 @@ import { SubmissionRow } from '../../components/submission/SubmissionRow';
 import { NoteBox } from '../../components/submission/SubmissionThread';
 import { SyncLabel } from '../../components/SyncLabel';
 import { isUnsent, isWaitingToSend, needsFisher } from '../../domain/submissions';
+import { toBrisbaneDate } from '../../domain/time';
 import { useOperations } from '../../hooks/useOperations';
 import { useOutboxItems, useUserScope } from '../../hooks/useRuntime';
 import { useSubmissions } from '../../hooks/useSubmissions';
@@ -23,9 +24,11 @@ function isOutstanding(submission) {
 }
 
 function OutboxCard({ submission, operation, onPress }) {
-  const { formatDayAndTime } = useTimeText();
+  const { formatDay } = useTimeText();
   const { state, receiptNo, submittedAt } = submission;
-  const subtitle = receiptNo ? `${receiptNo}\n${formatDayAndTime(submittedAt)}` : undefined;
+  const subtitle = receiptNo
+    ? `${receiptNo} · ${formatDay(toBrisbaneDate(submittedAt))}`
+    : undefined;
   return (
     <Card style={[styles.card, isOutstanding(submission) && styles.cardWithActions]}>
       <SubmissionRow submission={submission} subtitle={subtitle} onPress={onPress} />

@@ -1,1 +1,4 @@
-export const quotaScreens = {};
+import { QuotaHistoryScreen } from './QuotaHistoryScreen';
+import { QuotaScreen } from './QuotaScreen';
+
+export const quotaScreens = { Quota: QuotaScreen, QuotaHistory: QuotaHistoryScreen };

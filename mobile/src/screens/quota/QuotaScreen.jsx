@@ -1,0 +1,62 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Chip, ChipRow } from '../../components/Chip';
+import { EmptyState } from '../../components/EmptyState';
+import { ItemList } from '../../components/ItemList';
+import { ScreenFrame } from '../../components/Screen';
+import { SpacedRow } from '../../components/SpacedRow';
+import { SyncLabel } from '../../components/SyncLabel';
+import { groupUnitsBySeason } from '../../domain/quota';
+import { useNow } from '../../hooks/useNow';
+import { useQuota } from '../../hooks/useQuota';
+import { QuotaUnitCard } from './QuotaUnitCard';
+
+export function QuotaScreen({ navigation }) {
+  const { t } = useTranslation();
+  const { query, units } = useQuota();
+  const [period, setPeriod] = useState('current');
+  const unitsByPeriod = groupUnitsBySeason(units, useNow());
+  const periods = [
+    'current',
+    'earlier',
+    ...(unitsByPeriod.upcoming.length > 0 ? ['upcoming'] : []),
+  ];
+
+  return (
+    <ScreenFrame title={t('navigation.Quota')}>
+      <ItemList
+        hasOwnCards
+        query={query}
+        items={unitsByPeriod[period]}
+        header={
+          <SpacedRow>
+            <ChipRow role="radiogroup">
+              {periods.map((name) => (
+                <Chip
+                  key={name}
+                  label={t(`quota.periods.${name}`)}
+                  isSelected={name === period}
+                  onPress={() => setPeriod(name)}
+                />
+              ))}
+            </ChipRow>
+            <SyncLabel query={query} />
+          </SpacedRow>
+        }
+        renderItem={(unit) => (
+          <QuotaUnitCard
+            unit={unit}
+            onPress={() => navigation.navigate('QuotaHistory', { unitId: unit.id })}
+          />
+        )}
+        empty={
+          <EmptyState
+            icon="pie-chart-outline"
+            title={t('quota.empty.title')}
+            hint={t('quota.empty.hint')}
+          />
+        }
+      />
+    </ScreenFrame>
+  );
+}
