@@ -1,6 +1,14 @@
 import { Image } from 'expo-image';
+import { useTranslation } from 'react-i18next';
 import logoSource from '../../assets/splash-icon.png';
 
 export function Logo({ size }) {
-  return <Image source={logoSource} alt="" style={{ width: size, height: size }} />;
+  const { t } = useTranslation();
+  return (
+    <Image
+      source={logoSource}
+      accessibilityLabel={t('common.logo')}
+      style={{ width: size, height: size }}
+    />
+  );
 }

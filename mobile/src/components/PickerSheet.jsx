@@ -12,6 +12,10 @@ import { Touchable } from './Touchable';
 
 const MAX_UNSEARCHED_OPTION_COUNT = 7;
 
+function isNamedBy({ value, label }, text) {
+  return [value, label].some((name) => name.toLowerCase() === text.toLowerCase());
+}
+
 function OptionRow({ option, hasSectionTitle, isSelected, onPress }) {
   return (
     <>
@@ -46,13 +50,10 @@ export function PickerSheet({ title, options, value, buildTypedOption, onSelect,
   const [searchText, setSearchText] = useState('');
   const typedText = searchText.trim();
   const matches = options.filter((option) => matchesSearch(typedText, [option.label, option.hint]));
-  const hasExactMatch = matches.some(
-    ({ label }) => label.toLowerCase() === typedText.toLowerCase(),
-  );
-  const shownOptions =
-    buildTypedOption && typedText && !hasExactMatch
-      ? [...matches, buildTypedOption(typedText)]
-      : matches;
+  const typedOption = typedText && buildTypedOption?.(typedText);
+  const isTypedOptionNew =
+    typedOption && !options.some((option) => isNamedBy(option, typedOption.value));
+  const shownOptions = isTypedOptionNew ? [...matches, typedOption] : matches;
 
   const renderOption = ({ item, index }) => (
     <OptionRow

@@ -30,9 +30,9 @@ export function ScreenFrame({ title, leading, trailing, footer, onFooterLayout, 
 
 /**
  * A screen whose `children` scroll, 12 apart. `footer` stays above the keyboard.
- * `onRefresh` enables pull to refresh, and returns a promise.
+ * `onRefresh` enables pull to refresh, and returns a promise. `isWide` has room for two columns.
  */
-export function Screen({ onRefresh, children, ...frameProps }) {
+export function Screen({ onRefresh, isWide = false, children, ...frameProps }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const scrollRef = useRef(null);
@@ -47,13 +47,18 @@ export function Screen({ onRefresh, children, ...frameProps }) {
     >
       <KeyboardAwareScrollView
         ref={scrollRef}
+        tabIndex={0}
         bottomOffset={footerHeight + 24}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="interactive"
         refreshControl={onRefresh && <RefreshControl {...refreshControlProps} />}
         contentContainerStyle={{ paddingBottom: frameProps.footer ? 0 : insets.bottom }}
       >
-        <View ref={contentRef} collapsable={false} style={styles.column}>
+        <View
+          ref={contentRef}
+          collapsable={false}
+          style={[styles.column, isWide && styles.wideColumn]}
+        >
           <RevealContext value={reveal}>{children}</RevealContext>
         </View>
       </KeyboardAwareScrollView>
@@ -64,6 +69,7 @@ export function Screen({ onRefresh, children, ...frameProps }) {
 const useStyles = createThemedStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   column: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center', gap: 12, padding: 16 },
+  wideColumn: { maxWidth: 1.5 * MAX_CONTENT_WIDTH },
   footer: { borderTopWidth: 1, borderTopColor: colors.divider, backgroundColor: colors.surface },
   footerColumn: { paddingVertical: 12 },
 }));

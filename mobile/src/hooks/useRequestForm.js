@@ -26,13 +26,15 @@ export function useRequestForm({ schema, initialValues, send }) {
 
   async function sendValues(values) {
     setErrorText(null);
-    await send(values).catch(showError);
+    await send(values).then(() => form.reset(form.getValues()), showError);
   }
 
+  const { isDirty, isSubmitting } = form.formState;
   return {
+    hasUnsavedChanges: isDirty && !isSubmitting,
     form,
     errorText,
-    isSubmitting: form.formState.isSubmitting,
+    isSubmitting,
     submit: form.handleSubmit(sendValues, haptics.signalError),
   };
 }

@@ -1,6 +1,6 @@
 import { ApiError } from '../api/client';
 
-export const PATH_BY_ENTITY_TYPE = {
+const PATH_BY_ENTITY_TYPE = {
   pre_trip_notice: '/pre-trip-notices',
   quota_notice: '/quota-notices',
   amending_notice: '/amending-notices',
