@@ -1,1 +1,3 @@
-export const authorityScreens = {};
+import { AuthoritiesScreen } from './AuthoritiesScreen';
+
+export const authorityScreens = { Authorities: AuthoritiesScreen };

@@ -1,3 +1,12 @@
-export const tepScreens = {};
+import { TepGuideScreen } from './TepGuideScreen';
+import { TepPhotosScreen } from './TepPhotosScreen';
+import { TepReportScreen } from './TepReportScreen';
+import { TepSpeciesScreen } from './TepSpeciesScreen';
 
-export const officerTepScreens = {};
+export const tepScreens = {
+  TepGuide: TepGuideScreen,
+  TepSpecies: TepSpeciesScreen,
+  TepReport: TepReportScreen,
+};
+
+export const officerTepScreens = { TepPhotos: TepPhotosScreen };

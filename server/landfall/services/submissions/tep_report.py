@@ -5,11 +5,11 @@ from uuid import UUID
 from sqlalchemy import exists, select
 
 from landfall.domain.enums import EntityType
+from landfall.domain.time import MAX_CLOCK_SKEW
 from landfall.errors import ConflictError, RuleError
 from landfall.models.reference import TepSpecies
 from landfall.models.submissions import Submission
 from landfall.schemas.submission_bodies import TepReportBody
-from landfall.services.submissions.intake import MAX_CLOCK_SKEW
 from landfall.services.submissions.lookups import get_own_operation
 from landfall.services.submissions.types import Acceptance, SubmissionContext, SubmissionType
 

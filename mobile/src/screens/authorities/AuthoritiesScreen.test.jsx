@@ -1,0 +1,55 @@
+import { screen } from '@testing-library/react-native';
+import { buildAuthorities } from '../../../test/builders';
+import { renderApp } from '../../../test/renderApp';
+import { addCalendarDays, toBrisbaneDate } from '../../domain/time';
+
+const route = ['Authorities'];
+
+function buildAuthoritiesExpiringIn(dayCount) {
+  const expiry = addCalendarDays(toBrisbaneDate(Date.now()), dayCount);
+  return buildAuthorities({ primaryLicence: { expiry } });
+}
+
+test('both licences are shown with their expiry and status', async () => {
+  await renderApp({ route });
+
+  expect(screen.getByText('CF10001')).toBeOnTheScreen();
+  expect(screen.getByText('PL20001')).toBeOnTheScreen();
+  expect(screen.getAllByText('30 Jun 2099')).toHaveLength(2);
+  expect(screen.getAllByText('Active')).toHaveLength(2);
+});
+
+test('a supported symbol is shown with its name', async () => {
+  await renderApp({ route });
+
+  expect(screen.getByText('East coast otter trawl')).toBeOnTheScreen();
+});
+
+test('unsupported symbols are hidden, with a note', async () => {
+  await renderApp({ route });
+
+  expect(screen.queryByText(/L8|N3/)).toBeNull();
+  expect(screen.getByText('2 other symbols are not supported in the app.')).toBeOnTheScreen();
+});
+
+test('a boat is shown with its mark and tracker', async () => {
+  await renderApp({ route });
+
+  expect(screen.getByText('FQ118 · Tracker VT-20417')).toBeOnTheScreen();
+});
+
+test.each([
+  [12, /Expires in 12 days/],
+  [0, /Expires at midnight tonight/],
+])('a licence with %i days left has a warning', async (dayCount, expectedText) => {
+  await renderApp({ route, authorities: buildAuthoritiesExpiringIn(dayCount) });
+
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
+test('a licence that expired since the last sync makes the app read-only', async () => {
+  await renderApp({ route, authorities: buildAuthoritiesExpiringIn(-1) });
+
+  expect(screen.getByText('Expired')).toBeOnTheScreen();
+  expect(screen.getByRole('alert')).toHaveTextContent(/Read-only.*has expired/);
+});
