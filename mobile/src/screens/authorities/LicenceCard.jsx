@@ -5,19 +5,13 @@ import { Banner } from '../../components/Banner';
 import { Card } from '../../components/Card';
 import { Divider } from '../../components/Divider';
 import { KeyValueRow } from '../../components/KeyValueRow';
+import { LicenceStatusPill } from '../../components/LicenceStatusPill';
 import { SpacedRow } from '../../components/SpacedRow';
-import { StatusPill } from '../../components/StatusPill';
+import { formatExpiry } from '../../domain/admin/licences';
 import { getLicenceStatus, isExpiringSoon } from '../../domain/eligibility';
-import { countDaysBetween, formatCalendarDate, toBrisbaneDate } from '../../domain/time';
 import { useNow } from '../../hooks/useNow';
 import { createThemedStyles, RADIUS } from '../../theme';
 import { SymbolList } from './SymbolList';
-
-const STATUS_APPEARANCES = {
-  active: { tone: 'success', icon: 'checkmark-circle-outline' },
-  suspended: { tone: 'danger', icon: 'pause-circle-outline' },
-  expired: { tone: 'danger', icon: 'close-circle-outline' },
-};
 
 export function LicenceCard({ licence }) {
   const { t } = useTranslation();
@@ -34,19 +28,17 @@ export function LicenceCard({ licence }) {
           <AppText variant="headline" color="onHero" selectable style={styles.number}>
             {licence.number}
           </AppText>
-          <StatusPill {...STATUS_APPEARANCES[status]} label={t(`authorities.statuses.${status}`)} />
+          <LicenceStatusPill licence={licence} />
         </SpacedRow>
       </View>
       <KeyValueRow label={t('authorities.holder')} value={licence.holderName} />
       <KeyValueRow
-        label={t('authorities.expiry.label')}
-        value={formatCalendarDate(licence.expiry, 'd MMM yyyy')}
+        label={t('authorities.expiry')}
+        value={formatExpiry(licence.expiry)}
         valueColor={status === 'expired' ? 'danger' : 'text'}
       />
       {isExpiringSoon(licence, nowMs) && (
-        <Banner tone="warning" icon="calendar-outline"
-          title={t('authorities.expiry.warning', { count: countDaysBetween(toBrisbaneDate(nowMs), licence.expiry) })}
-          text={t('authorities.expiry.hint')} />
+        <Banner tone="warning" icon="calendar-outline" text={t('authorities.expiryWarning')} />
       )}
       {licence.type === 'primary' && (
         <>
