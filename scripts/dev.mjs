@@ -92,7 +92,8 @@ function buildExpoProcess() {
     name: 'app',
     command: formatShellCommand(['expo', 'start', hostOption, '--port', APP_PORT]),
     cwd: 'dev',
-    env: { EXPO_PUBLIC_API_PORT: API_PORT },
+    // Expo's offline mode needs no internet connection or Expo account. EXPO_OFFLINE=0 turns it off.
+    env: { EXPO_OFFLINE: process.env.EXPO_OFFLINE ?? '1', EXPO_PUBLIC_API_PORT: API_PORT },
   };
 }
 
