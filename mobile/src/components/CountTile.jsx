@@ -6,12 +6,13 @@ import { Touchable } from './Touchable';
 
 /** A coloured figure. `count` is undefined while it loads. Lay tiles out in a `CountTileRow`. */
 export function CountTile({ tone, count, label, isSelected, onPress }) {
-  const { colors, isLargeText } = useTheme();
+  const { colors, isLargeText, isCompact } = useTheme();
   return (
     <Touchable
       onPress={onPress}
       style={[
         styles.tile,
+        isCompact && styles.compactTile,
         isLargeText && styles.wideTile,
         { backgroundColor: colors[`${tone}Tint`] },
         isSelected && { borderColor: colors[tone] },
@@ -42,5 +43,6 @@ const styles = StyleSheet.create({
     borderWidth: 2,
     borderColor: 'transparent',
   },
+  compactTile: { paddingLeft: 8, paddingRight: 0 },
   wideTile: { flexBasis: 160 },
 });

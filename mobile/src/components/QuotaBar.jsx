@@ -30,14 +30,15 @@ export function QuotaBar({ unit, pendingKg }) {
   const { colors } = useTheme();
   const { allocationKg, reportedKg, availableKg } = unit;
   const getFraction = (weightKg) => (weightKg > 0 ? weightKg / allocationKg : 0);
-  const color = pendingKg > availableKg ? colors.danger : colors.primary;
+  const isOver = pendingKg > availableKg;
+  const color = isOver ? colors.danger : colors.primary;
   return (
     <View aria-hidden style={[styles.track, { backgroundColor: colors.divider }]}>
       <Svg width="100%" height={BAR_HEIGHT}>
         <Segment
           fraction={getFraction(reportedKg + pendingKg)}
           color={color}
-          opacity={PENDING_OPACITY}
+          opacity={isOver ? 1 : PENDING_OPACITY}
         />
         <Segment fraction={getFraction(reportedKg + Math.min(pendingKg, 0))} color={color} />
       </Svg>

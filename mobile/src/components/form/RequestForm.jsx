@@ -56,13 +56,16 @@ export function RequestFormScreen({ title, children, ...submitProps }) {
   );
 }
 
-/** The sheet of a short `useRequestForm`. It asks before typed text is lost. */
-export function RequestFormSheet({ title, onClose, children, ...submitProps }) {
+/** The sheet of a short `useRequestForm`. It asks before closing, unless `isSafeToClose`. */
+export function RequestFormSheet({ title, onClose, isSafeToClose, children, ...submitProps }) {
   const { form, hasUnsavedChanges } = submitProps.requestForm;
   const [isConfirming, setIsConfirming] = useState(false);
   return (
     <FormProvider {...form}>
-      <Sheet title={title} onClose={hasUnsavedChanges ? () => setIsConfirming(true) : onClose}>
+      <Sheet
+        title={title}
+        onClose={hasUnsavedChanges && !isSafeToClose ? () => setIsConfirming(true) : onClose}
+      >
         {children}
         <SubmitSection {...submitProps} />
         {isConfirming && (

@@ -12,11 +12,12 @@ import { TextBox } from '../InputFrame';
 import { FieldError } from './FormField';
 import { SpeciesPickerSheet } from './SpeciesPickerSheet';
 
-function WeightLine({ name, speciesName, hint, onRemove, children }) {
+function WeightLine({ name, speciesName, getHint, onRemove, children }) {
   const { t } = useTranslation();
   const { isLargeText } = useTheme();
   const { field, fieldState } = useController({ name: `${name}.weightKg` });
   const { ref, value, onChange, onBlur } = field;
+  const hint = getHint(value);
   return (
     <View style={styles.line}>
       <View style={styles.row}>
@@ -60,7 +61,7 @@ function LinesError({ name }) {
 }
 
 /**
- * A card of `{ species, weightKg }` lines. `getHint(species)` is the text under a name.
+ * A card of `{ species, weightKg }` lines. `getHint(species, weightText)` goes under a name.
  * `renderExtra(lineName, speciesName)` adds fields to each line, which start as `extraValues`.
  */
 export function WeightLinesField({ name, title, operation, getHint, renderExtra, extraValues }) {
@@ -78,7 +79,7 @@ export function WeightLinesField({ name, title, operation, getHint, renderExtra,
           key={line.id}
           name={`${name}.${index}`}
           speciesName={getSpeciesName(line.species)}
-          hint={getHint?.(line.species)}
+          getHint={(weightText) => getHint?.(line.species, weightText)}
           onRemove={() => remove(index)}
         >
           {renderExtra?.(`${name}.${index}`, getSpeciesName(line.species))}

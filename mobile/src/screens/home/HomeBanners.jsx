@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
 import { getDeliveryDeadlineMs } from '../../domain/deadlines';
 import { isExpiringSoon } from '../../domain/eligibility';
-import { getSubmissionKind, isWaitingToSend } from '../../domain/submissions';
+import { getSubmissionKind, isUnsent, isWaitingToSend } from '../../domain/submissions';
 import { formatCalendarDate } from '../../domain/time';
 import { useAuthorities } from '../../hooks/useAuthorities';
 import { useNow } from '../../hooks/useNow';
@@ -57,6 +57,14 @@ export function OutboxBanners() {
       )}
     </>
   );
+}
+
+/** Confirms that the outbox is empty, for a fisher who has lodged something. */
+export function OutboxAllClear() {
+  const { t } = useTranslation();
+  const { submissions } = useSubmissions();
+  if (submissions.length === 0 || submissions.some(isUnsent)) return null;
+  return <Banner tone="success" title={t('home.allSent')} text={t('home.allSentHint')} />;
 }
 
 export function ExpiryBanners() {

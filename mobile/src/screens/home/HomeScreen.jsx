@@ -15,7 +15,7 @@ import { useTimeText } from '../../hooks/useTimeText';
 import { ManualReportBanner } from '../tracker/ManualReportBanner';
 import { TrackerChip } from '../tracker/TrackerChip';
 import { HeroCard } from './HeroCard';
-import { ExpiryBanners, OutboxBanners } from './HomeBanners';
+import { ExpiryBanners, OutboxAllClear, OutboxBanners } from './HomeBanners';
 import { QuotaSummary } from './QuotaSummary';
 import { ReadOnlyBanner } from './ReadOnlyBanner';
 import { ShortcutGrid } from './ShortcutGrid';
@@ -89,6 +89,7 @@ export function HomeScreen() {
       )}
       <QuotaSummary />
       <ShortcutGrid />
+      <OutboxAllClear />
     </Screen>
   );
 }

@@ -18,12 +18,13 @@ export function NoticeLinesField({ notice: { kind, operation, supersedesId } }) 
   const correctedLines = operation.submissions.find(({ id }) => id === supersedesId)?.content.lines;
   const sourceLines = correctedLines ?? listPrefilledLines(kind, operation);
 
-  function getHint(species) {
+  function getHint(species, weightText) {
     const line = sourceLines.find((candidate) => candidate.species === species);
-    return (
-      line &&
-      t(`notices.sources.${line.source ?? 'corrected'}`, { weight: formatKg(line.weightKg) })
-    );
+    if (!line) return null;
+    const isUnchanged = weightText === String(line.weightKg);
+    return isUnchanged && line.source
+      ? t(`notices.sources.${line.source}`)
+      : t('notices.sources.changed', { weight: formatKg(line.weightKg) });
   }
   return (
     <WeightLinesField

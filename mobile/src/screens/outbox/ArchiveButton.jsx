@@ -37,7 +37,7 @@ export function ArchiveButton({ item }) {
         <ConfirmSheet
           title={t('outbox.archive.title')}
           message={message}
-          confirmLabel={t('outbox.archive.action')}
+          confirmLabel={t('outbox.archive.confirm')}
           onConfirm={() => archiving.mutate()}
           onClose={() => setIsConfirming(false)}
         >

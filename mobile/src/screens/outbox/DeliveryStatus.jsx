@@ -16,7 +16,7 @@ function RetryCountdown({ retryAtMs }) {
 }
 
 /** Says why a queued `item` has not been received yet. */
-export function DeliveryStatus({ item }) {
+export function DeliveryStatus({ item, style }) {
   const { t } = useTranslation();
   const { isConnected } = useConnection();
   const blockingItem = findBlockingItem(item, listFailedItems(useOutboxItems()));
@@ -37,7 +37,7 @@ export function DeliveryStatus({ item }) {
   }
 
   return (
-    <AppText variant="note" color="warning">
+    <AppText variant="note" color="warning" style={style}>
       {describeStatus()}
     </AppText>
   );

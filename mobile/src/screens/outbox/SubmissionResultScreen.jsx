@@ -73,11 +73,7 @@ export function SubmissionResultScreen({ navigation, route }) {
           </AppText>
         </Card>
       )}
-      {outcome === 'queued' && (
-        <Card style={[styles.centredCard, styles.statusCard]}>
-          <DeliveryStatus item={submission} />
-        </Card>
-      )}
+      {outcome === 'queued' && <DeliveryStatus item={submission} style={styles.status} />}
       {['queued', 'failed'].includes(outcome) && <DeadlineBanner submission={submission} />}
       <FlagBanners flags={submission.flags} />
       <SubmissionContent submission={submission} />
@@ -91,5 +87,5 @@ export function SubmissionResultScreen({ navigation, route }) {
 
 const styles = StyleSheet.create({
   centredCard: { alignItems: 'center', gap: 4 },
-  statusCard: { paddingVertical: 12 },
+  status: { marginTop: -16, marginBottom: 4, textAlign: 'center' },
 });

@@ -33,6 +33,10 @@ export function SeasonChart({ unit, entries, today }) {
   const steps = entries.map((entry) => `H${getX(entry.countedOn)} V${getY(entry.balanceKg)}`);
   const line = `M${PADDING} ${PADDING} ${steps.join(' ')} H${getX(today)}`;
   const color = balances.at(-1) < 0 ? colors.danger : colors.primary;
+  const [startLabel, endLabel] = [startsOn, endsOn].map((date) =>
+    formatCalendarDate(date, 'MMM yyyy'),
+  );
+  const axisLabels = [startLabel, t('quota.chart.zeroLine'), endLabel];
 
   return (
     <Card>
@@ -62,9 +66,9 @@ export function SeasonChart({ unit, entries, today }) {
         </Svg>
       </View>
       <SpacedRow>
-        {[startsOn, endsOn].map((date) => (
-          <AppText key={date} variant="caption" color="textMuted">
-            {formatCalendarDate(date, 'd MMM yyyy')}
+        {axisLabels.map((label) => (
+          <AppText key={label} variant="caption" color="textMuted">
+            {label}
           </AppText>
         ))}
       </SpacedRow>
