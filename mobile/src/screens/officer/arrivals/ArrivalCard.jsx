@@ -9,16 +9,15 @@ import { SpacedRow } from '../../../components/SpacedRow';
 import { StatusPill } from '../../../components/StatusPill';
 import { formatKg } from '../../../domain/numbers';
 import { sumLineWeights } from '../../../domain/submissions';
-import { toMs } from '../../../domain/time';
+import { formatClockTime, toBrisbaneDate, toMs } from '../../../domain/time';
 import { useNow } from '../../../hooks/useNow';
 import { useReference } from '../../../hooks/useReference';
 import { useTimeText } from '../../../hooks/useTimeText';
 import { createThemedStyles } from '../../../theme';
 
-function CountdownPill({ expectedLandAt }) {
+function CountdownPill({ remainingMs }) {
   const { t } = useTranslation();
   const { formatDuration } = useTimeText();
-  const remainingMs = toMs(expectedLandAt) - useNow();
   const duration = formatDuration(Math.abs(remainingMs));
   return remainingMs < 0 ? (
     <StatusPill tone="warning" icon="alarm-outline" label={t('arrivals.overdue', { duration })} />
@@ -71,8 +70,10 @@ function OnBoardRow({ onBoard: { source, lines } }) {
 export function ArrivalCard({ arrival, isOpen, onPress }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { formatShortTime } = useTimeText();
-  const { vessel, emergencyReason, amendment } = arrival;
+  const nowMs = useNow();
+  const { formatDay } = useTimeText();
+  const { vessel, expectedLandAt, emergencyReason, amendment } = arrival;
+  const landingDate = toBrisbaneDate(expectedLandAt);
   return (
     <Card
       onPress={onPress}
@@ -84,7 +85,7 @@ export function ArrivalCard({ arrival, isOpen, onPress }) {
             {vessel.name}
           </AppText>
           <AppText variant="title" style={styles.heading}>
-            {formatShortTime(arrival.expectedLandAt, { isMidSentence: false })}
+            {formatClockTime(expectedLandAt)}
           </AppText>
         </SpacedRow>
         <SpacedRow>
@@ -97,10 +98,10 @@ export function ArrivalCard({ arrival, isOpen, onPress }) {
         </SpacedRow>
       </View>
       <ChipRow>
-        {emergencyReason && (
-          <StatusPill tone="danger" icon="warning-outline" label={t('arrivals.emergency')} />
+        <CountdownPill remainingMs={toMs(expectedLandAt) - nowMs} />
+        {landingDate !== toBrisbaneDate(nowMs) && (
+          <StatusPill tone="neutral" icon="calendar-outline" label={formatDay(landingDate)} />
         )}
-        <CountdownPill expectedLandAt={arrival.expectedLandAt} />
       </ChipRow>
       <Divider />
       {emergencyReason && (

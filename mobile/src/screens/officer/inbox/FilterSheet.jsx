@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { ChoiceField } from '../../../components/form/ChoiceField';
 import { DateTimeField } from '../../../components/form/DateTimeField';
 import { RequestFormSheet } from '../../../components/form/RequestForm';
 import { SelectField } from '../../../components/form/SelectField';
@@ -35,7 +34,7 @@ export function FilterSheet({ filters, onApply, onClose }) {
       submitLabel={t('inbox.filters.apply')}
       onClose={onClose}
     >
-      <ChoiceField {...getFieldProps('state')} options={options.state} />
+      <SelectField {...getFieldProps('state')} icon="eye-outline" options={options.state} />
       <SelectField {...getFieldProps('kind')} icon="document-text-outline" options={options.kind} />
       <SelectField {...getFieldProps('flag')} icon="flag-outline" options={options.flag} />
       <SelectField {...getFieldProps('fishery')} icon="fish-outline" options={options.fishery} />

@@ -51,29 +51,30 @@ function getPressProps(submission, selection, onOpen) {
 export function InboxRow({ submission, selection, isOpen, onOpen }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { isLargeText } = useTheme();
+  const { isCompact } = useTheme();
   const nowMs = useNow();
   const { formatDay, formatDuration } = useTimeText();
   const { title, icon, summary } = useSubmissionDescriber()(submission);
   const { id, vessel, fisherName, flags, content, receivedAt } = submission;
 
+  const sender = vessel ? `${vessel.name} ${vessel.mark}` : fisherName;
+  // Coordinates are too long for a row, and say nothing at a glance.
+  const hasSummary = submission.entityType !== 'manual_position_report';
   const isEmergency = getSubmissionKind(submission) === 'emergency';
   const landingInMs = isEmergency ? toMs(content.expectedLandAt) - nowMs : 0;
   const hasStatePill = !awaitsReview(submission) || hasUnreviewedReply(submission);
   const receivedDate = toBrisbaneDate(receivedAt);
 
   return (
-    <Touchable
-      style={[styles.row, isOpen && styles.openRow]}
-      {...getPressProps(submission, selection, onOpen)}
-    >
+    <Touchable style={styles.row} {...getPressProps(submission, selection, onOpen)}>
+      {isOpen && <View style={styles.openMarker} />}
       {selection.isActive && (
         <SelectionMark
           isSelected={selection.selectedIds.includes(id)}
           isSelectable={awaitsReview(submission)}
         />
       )}
-      {!selection.isActive && !isLargeText && (
+      {!selection.isActive && !isCompact && (
         <IconTile icon={icon} tone={isEmergency ? 'danger' : 'info'} />
       )}
       <View style={styles.text}>
@@ -88,7 +89,7 @@ export function InboxRow({ submission, selection, isOpen, onOpen }) {
           </AppText>
         </SpacedRow>
         <AppText variant="secondary" color="textMuted">
-          {`${vessel ? `${vessel.name} ${vessel.mark}` : fisherName} · ${summary}`}
+          {hasSummary ? `${sender} · ${summary}` : sender}
         </AppText>
         {(landingInMs > 0 || hasStatePill || flags.length > 0) && (
           <ChipRow style={styles.pills}>
@@ -112,11 +113,14 @@ export function InboxRow({ submission, selection, isOpen, onOpen }) {
 
 const useStyles = createThemedStyles((colors) => ({
   row: { flexDirection: 'row', alignItems: 'flex-start', gap: 12, paddingVertical: 12 },
-  openRow: {
-    marginLeft: -16,
-    paddingLeft: 12,
-    borderLeftWidth: 4,
-    borderLeftColor: colors.primary,
+  openMarker: {
+    position: 'absolute',
+    top: 12,
+    bottom: 12,
+    left: -11,
+    width: 4,
+    borderRadius: 2,
+    backgroundColor: colors.primary,
   },
   mark: { width: 44, height: 44, alignItems: 'center', justifyContent: 'center' },
   text: { flex: 1 },

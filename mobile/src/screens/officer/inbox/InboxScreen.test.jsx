@@ -100,6 +100,7 @@ describe('filters', () => {
     const app = await renderInbox([]);
 
     await press('Filters');
+    await press('State: All');
     await press('Queried', 'radio');
     await press('Fishery: All');
     await press('Trawl', 'radio');

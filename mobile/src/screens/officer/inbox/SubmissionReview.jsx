@@ -27,8 +27,9 @@ function TitleCard({ submission }) {
         tone={getSubmissionKind(submission) === 'emergency' ? 'danger' : 'info'}
         title={title}
         subtitle={vessel ? `${vessel.name} ${vessel.mark}` : fisherName}
-        trailing={<ReviewStatePill submission={submission} />}
-      />
+      >
+        <ReviewStatePill submission={submission} />
+      </ListRow>
     </Card>
   );
 }
