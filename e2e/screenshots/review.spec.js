@@ -6,6 +6,7 @@ const getButton = (page, name) => page.getByRole('button', { name }).first();
 test.beforeEach(async ({ page, seededAccounts, logIn }) => {
   await logIn(seededAccounts.officer);
   await expect(getButton(page, / · /)).toBeVisible();
+  await expect(page.getByText('Live', { exact: true })).toBeVisible();
 });
 
 test('inbox', async ({ page, network, captureScreen }) => {
@@ -51,6 +52,25 @@ test('arrivals', async ({ page, captureScreen }) => {
   await page.getByRole('tab', { name: 'Arrivals' }).click();
   await expect(page.getByText(/Overdue by/).first()).toBeAttached();
   await captureScreen('arrivals');
+});
+
+test('arrivals without data', async ({ page, backend, captureScreen }) => {
+  const url = `${backend.apiUrl}/officer/arrivals*`;
+  const heldRoute = new Promise((resolve) => page.route(url, resolve, { times: 1 }));
+  await page.getByRole('tab', { name: 'Arrivals' }).click();
+  await captureScreen('arrivals-loading');
+
+  await (await heldRoute).abort();
+  await expect(getButton(page, 'Try again')).toBeVisible();
+  await captureScreen('arrivals-error');
+
+  await page.route(url, async (route) => {
+    const json = { items: [], nextCursor: null, landingPlaces: [] };
+    await route.fulfill({ response: await route.fetch(), json });
+  });
+  await getButton(page, 'Try again').click();
+  await expect(page.getByText('No boats expected')).toBeVisible();
+  await captureScreen('arrivals-empty');
 });
 
 test('exports', async ({ page, captureScreen }) => {

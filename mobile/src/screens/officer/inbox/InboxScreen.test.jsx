@@ -6,7 +6,7 @@ import {
   getTimeFromNow,
   OFFICER,
 } from '../../../../test/builders';
-import { press, renderApp, typeText } from '../../../../test/renderApp';
+import { pickTime, press, renderApp, typeText } from '../../../../test/renderApp';
 import { dropConnection } from '../../../../test/stubServer';
 
 const LIST_ROUTE = 'GET /officer/submissions';
@@ -109,6 +109,17 @@ describe('filters', () => {
     await waitFor(() =>
       expect(getLastListParams(app)).toEqual({ state: 'queried', fishery: 'trawl' }),
     );
+  });
+
+  test('reversed dates are refused', async () => {
+    await renderInbox([]);
+    await press('Filters');
+    await pickTime('Received from', '2027-03-11T00:00:00Z');
+    await pickTime('Received up to', '2027-03-10T00:00:00Z');
+
+    await press('Apply filters');
+
+    expect(await screen.findByText('Choose a date on or after the first one.')).toBeOnTheScreen();
   });
 
   test('a chip removes its own filter', async () => {

@@ -122,13 +122,23 @@ test('a query sends its note', async () => {
   );
 });
 
-test('closing the sheet keeps the typed note', async () => {
-  await renderDetail(buildDetail());
+test('a query that cannot be sent keeps its note', async () => {
+  await renderDetail(buildDetail(), { [`POST ${PATH}/query`]: dropConnection });
   await press('Query');
   await typeText('Note', 'Check the weight.');
 
-  await press('Close');
-  await press('Query');
+  await press('Send query');
 
+  expect(await screen.findByRole('alert')).toHaveTextContent(/Can’t reach Fisheries/);
   expect(screen.getByLabelText('Note')).toHaveDisplayValue('Check the weight.');
+});
+
+test('the licence of the trip can be opened', async () => {
+  const { server } = await renderDetail(buildDetail({ operation: buildOperationReply() }));
+
+  await press('Open licence and quota');
+
+  await waitFor(() =>
+    expect(server.listBodies('GET /officer/authorities/licence-2')).toHaveLength(1),
+  );
 });

@@ -1,6 +1,8 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Banner } from '../../../components/Banner';
+import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { Divider } from '../../../components/Divider';
 import { KeyValueRow } from '../../../components/KeyValueRow';
@@ -37,12 +39,21 @@ function TitleCard({ submission }) {
 function ReceiptCard({ submission }) {
   const { t } = useTranslation();
   const { formatFullTime, formatDuration } = useTimeText();
-  const { fisherName, licenceNumber, receiptNo, submittedAt, receivedAt } = submission;
+  const navigation = useNavigation();
+  const { fisherName, licenceNumber, operation, receiptNo, submittedAt, receivedAt } = submission;
   const delayMs = toMs(receivedAt) - toMs(submittedAt);
   return (
     <Card>
       <KeyValueRow label={t('submission.labels.fisher')} value={fisherName} />
       <KeyValueRow label={t('submission.labels.licence')} value={licenceNumber} />
+      {operation && (
+        <Button
+          variant="link"
+          icon="id-card-outline"
+          label={t('inbox.detail.openLicence')}
+          onPress={() => navigation.navigate('LicenceDetail', { licenceId: operation.licenceId })}
+        />
+      )}
       <Divider />
       <KeyValueRow label={t('submission.labels.receiptNo')} value={receiptNo} />
       <KeyValueRow label={t('submission.labels.submittedAt')} value={formatFullTime(submittedAt)} />
