@@ -8,6 +8,7 @@ const turtleRoute = ['TepReport', { speciesId: GREEN_TURTLE }];
 async function submitReport() {
   await press('Entangled', 'radio');
   await press('Alive', 'radio');
+  await press('Use my GPS position');
   await press('Review report');
   await press('Submit report');
 }
