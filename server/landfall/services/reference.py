@@ -40,5 +40,5 @@ async def get_reference_data(session: AsyncSession) -> ReferenceData:
     rows_by_table_name = {}
     for table in TABLES:
         result = await session.execute(select(table).order_by(*table.primary_key))
-        rows_by_table_name[table.name] = result.all()
+        rows_by_table_name[table.name] = [row._asdict() for row in result]
     return ReferenceData.model_validate(rows_by_table_name)
