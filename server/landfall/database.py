@@ -1,5 +1,8 @@
 """Engine and session construction."""
 
+import asyncio
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
 from typing import Any
 
 from sqlalchemy import URL, exc, make_url
@@ -22,7 +25,7 @@ CONNECTION_OPTIONS: dict[str, Any] = {
     "tcp_user_timeout": 60_000,
 }
 # A lost connection also makes SQLAlchemy replace every other connection of the pool.
-DATABASE_OUTAGE_ERRORS = (exc.OperationalError, exc.InterfaceError, exc.TimeoutError)
+DATABASE_OUTAGE_ERRORS = (exc.OperationalError, exc.InterfaceError, exc.TimeoutError, TimeoutError)
 
 
 def build_libpq_url(database_url: str) -> str:
@@ -49,3 +52,25 @@ def create_database_engine(database_url: str, pool_size: int = 2) -> AsyncEngine
 
 def create_session_factory(engine: AsyncEngine) -> async_sessionmaker[AsyncSession]:
     return async_sessionmaker(engine, expire_on_commit=False)
+
+
+class SessionQueue:
+    """Opens sessions in arrival order.
+
+    SQLAlchemy's pool gives a free connection to a newcomer ahead of the requests that are waiting,
+    so in a burst some of those would wait until they time out.
+    """
+
+    def __init__(self, session_factory: async_sessionmaker[AsyncSession], pool_size: int) -> None:
+        self.session_factory = session_factory
+        self.semaphore = asyncio.Semaphore(pool_size)
+
+    @asynccontextmanager
+    async def open_session(self) -> AsyncIterator[AsyncSession]:
+        async with asyncio.timeout(POOL_TIMEOUT_SECONDS):
+            await self.semaphore.acquire()
+        try:
+            async with self.session_factory() as session:
+                yield session
+        finally:
+            self.semaphore.release()

@@ -10,7 +10,7 @@ from fastapi.middleware.gzip import GZipMiddleware
 from fastapi.routing import APIRoute
 
 from landfall.config import Settings
-from landfall.database import create_database_engine, create_session_factory
+from landfall.database import SessionQueue, create_database_engine, create_session_factory
 from landfall.routes import list_routers
 from landfall.routes.error_handlers import add_error_handlers
 from landfall.routes.etags import ETagMiddleware
@@ -26,6 +26,7 @@ async def manage_resources(app: FastAPI) -> AsyncIterator[None]:
     engine = create_database_engine(settings.database_url, settings.database_pool_size)
     app.state.settings = settings
     app.state.session_factory = create_session_factory(engine)
+    app.state.session_queue = SessionQueue(app.state.session_factory, settings.database_pool_size)
     app.state.change_listener = ChangeListener(settings.database_url)
     listener_task = asyncio.create_task(app.state.change_listener.listen_until_cancelled())
     # Start-up objects live for ever. Scanning them would add a long pause to each full collection.

@@ -1,11 +1,13 @@
+import asyncio
 import json
 import logging
+from contextlib import AsyncExitStack
 
 import pytest
 from sqlalchemy import text
 
 from landfall import database
-from landfall.database import create_database_engine
+from landfall.database import SessionQueue, create_database_engine
 from landfall.routes import limits
 from tests.support.factories import build_body
 from tests.support.live_server import get_token
@@ -101,6 +103,23 @@ class TestLimits:
         assert response.status_code == 200
 
 
+async def test_newcomer_waits_behind_earlier_requests_for_a_session(app):
+    queue = SessionQueue(app.state.session_factory, pool_size=1)
+    served_names = []
+
+    async def use_session(name):
+        async with queue.open_session():
+            served_names.append(name)
+
+    async with queue.open_session():
+        waiting_task = asyncio.create_task(use_session("earlier"))
+        await asyncio.sleep(0)
+    await use_session("newcomer")
+    await waiting_task
+
+    assert served_names == ["earlier", "newcomer"]
+
+
 class TestDatabaseOutage:
     @pytest.fixture
     async def engine(self, app, session, database_url, monkeypatch):
@@ -123,6 +142,15 @@ class TestDatabaseOutage:
 
     async def test_exhausted_pool_is_a_503(self, anonymous_client, engine):
         async with engine.connect():
+            response = await anonymous_client.get("/health")
+
+        assert get_refusal(response) == (503, "service_unavailable")
+
+    @pytest.mark.usefixtures("engine")
+    async def test_stalled_queue_is_a_503(self, app, anonymous_client):
+        async with AsyncExitStack() as stack:
+            for _ in range(app.state.settings.database_pool_size):
+                await stack.enter_async_context(app.state.session_queue.open_session())
             response = await anonymous_client.get("/health")
 
         assert get_refusal(response) == (503, "service_unavailable")

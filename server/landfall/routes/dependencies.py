@@ -21,7 +21,11 @@ async def get_settings(request: Request) -> Settings:
 
 
 async def open_session(request: Request) -> AsyncIterator[AsyncSession]:
-    async with request.app.state.session_factory() as session:
+    state = request.app.state
+    # Sign-in routes give their connection back while they hash, so they must not block the queue.
+    is_queued = not request.scope["path"].startswith("/auth/")
+    session_context = state.session_queue.open_session() if is_queued else state.session_factory()
+    async with session_context as session:
         yield session
         await session.commit()
 

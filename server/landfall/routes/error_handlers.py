@@ -51,7 +51,7 @@ def add_error_handlers(app: FastAPI) -> None:
         return response
 
     async def handle_database_outage(_request: Request, error: Exception) -> JSONResponse:
-        logger.warning("The database is unavailable: %s", error)
+        logger.warning("The database is unavailable: %r", error)
         message = "Fisheries' server is busy or unavailable. Try again shortly."
         return build_error_response(HTTPStatus.SERVICE_UNAVAILABLE, "service_unavailable", message)
 

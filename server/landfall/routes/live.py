@@ -50,7 +50,7 @@ async def send_until_disconnected(websocket: WebSocket, token: str) -> None:
 async def send_updates(websocket: WebSocket, token: str) -> None:
     state = websocket.app.state
     secret_key = state.settings.secret_key.get_secret_value()
-    updates = stream_updates(state.change_listener, state.session_factory, token, secret_key)
+    updates = stream_updates(state.change_listener, state.session_queue, token, secret_key)
     async with aclosing(updates):
         async for update in updates:
             await websocket.send_text(update.model_dump_json())

@@ -3,8 +3,7 @@
 import asyncio
 from collections.abc import AsyncGenerator
 
-from sqlalchemy.ext.asyncio import AsyncSession, async_sessionmaker
-
+from landfall.database import SessionQueue
 from landfall.schemas.live import UpdateMessage
 from landfall.services.change_listener import ChangeListener, Subscriber
 from landfall.services.eligibility import get_current_licence_id
@@ -17,14 +16,14 @@ MIN_MESSAGE_INTERVAL_SECONDS = 0.5
 
 async def stream_updates(
     listener: ChangeListener,
-    session_factory: async_sessionmaker[AsyncSession],
+    session_queue: SessionQueue,
     token: str,
     secret_key: str,
 ) -> AsyncGenerator[UpdateMessage]:
     """Yield an empty message once subscribed. Raise AuthenticationError when the session ends."""
 
     async def identify_subscriber() -> Subscriber:
-        async with session_factory.begin() as session:
+        async with session_queue.open_session() as session, session.begin():
             principal = await authenticate_token(session, token, secret_key)
             licence_id = await get_current_licence_id(session, principal.user_id)
         return Subscriber(principal.user_id, principal.role, licence_id)
