@@ -41,6 +41,22 @@ async def test_vessel_of_another_licence_is_not_found(other_fisher, fisher_clien
     assert response.status_code == 404
 
 
+@pytest.mark.parametrize(("submitted_hours_ago", "expected_status"), [(2, 201), (0, 404)])
+async def test_removed_vessel_is_accepted_only_from_before_its_removal(
+    session, fisher, fisher_client, submitted_hours_ago, expected_status
+):
+    fisher.tender.removed_at = get_now() - timedelta(hours=1)
+    await session.commit()
+    submitted_at = get_now() - timedelta(hours=submitted_hours_ago)
+    notice = build_pre_trip_notice(
+        fisher, vesselId=str(fisher.tender.id), submittedAt=submitted_at.isoformat()
+    )
+
+    response = await fisher_client.post("/pre-trip-notices", json=notice)
+
+    assert response.status_code == expected_status
+
+
 async def test_notice_received_long_after_departure_is_flagged_late(fisher, fisher_client):
     notice = build_pre_trip_notice(fisher, departAt=(get_now() - timedelta(minutes=16)).isoformat())
 

@@ -10,7 +10,11 @@ from landfall.services.submissions.types import SubmissionContext
 
 async def get_own_vessel(context: SubmissionContext, vessel_id: UUID) -> Vessel:
     vessel = await context.session.get(Vessel, vessel_id)
-    if vessel is None or vessel.licence_id != context.licence_id:
+    if (
+        vessel is None
+        or vessel.licence_id != context.licence_id
+        or (vessel.removed_at is not None and vessel.removed_at <= context.submitted_at)
+    ):
         raise NotFoundError("vessel_not_found", "That boat is not on your licence.", "vesselId")
     return vessel
 
