@@ -1,1 +1,4 @@
-export const trackerScreens = {};
+import { ManualReportScreen } from './ManualReportScreen';
+import { TrackerScreen } from './TrackerScreen';
+
+export const trackerScreens = { Tracker: TrackerScreen, ManualReport: ManualReportScreen };
