@@ -1,3 +1,5 @@
+import { openMenuItem } from './sideMenu';
+
 export const NEW_PASSWORD = 'reef line at dawn';
 
 function getButton(page, name) {
@@ -44,8 +46,7 @@ export async function openPerson(page, email) {
 }
 
 export async function openChangePassword(page) {
-  await getButton(page, 'Open menu').click();
-  await getButton(page, 'Settings').click();
+  await openMenuItem(page, 'Settings');
   await getButton(page, 'Change password').click();
 }
 

@@ -77,7 +77,8 @@ async def test_other_weight_with_a_reason_is_an_audited_adjustment(
         ({"allocation_kg": "-5"}, "allocation_kg"),
         ({"allocation_kg": "10000001"}, "allocation_kg"),
         ({"allocation_kg": "1,250"}, None),
-        ({"allocation_kg": "1,250", "reason": ""}, "reason"),
+        ({"allocation_kg": "1,250", "notes": ""}, None),
+        ({"allocation_kg": "1", "reason": "250"}, "reason"),
     ],
 )
 async def test_error_names_its_row_and_column(officer_client, row, cells, expected_column):

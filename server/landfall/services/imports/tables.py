@@ -5,7 +5,7 @@ import re
 import unicodedata
 from dataclasses import dataclass
 from io import StringIO
-from itertools import islice, zip_longest
+from itertools import islice, pairwise, zip_longest
 
 from charset_normalizer import from_bytes
 
@@ -126,13 +126,18 @@ def map_headings(header: list[str], row_model: type[ImportRow]) -> dict[str, str
     return headings
 
 
+def find_stray_value(record: list[str], names: list[str]) -> str | None:
+    if len(record) > len(names):
+        # An unquoted 1,250 shifts the later cells right, unnoticed if the last one is empty.
+        for cell, next_cell in pairwise(record):
+            if re.fullmatch(r"\d{1,3},\d{3}(\.\d+)?", f"{cell},{next_cell}"):
+                return next_cell
+    return next((cell for name, cell in zip_longest(names, record) if cell and not name), None)
+
+
 def build_row(number: int, record: list[str], names: list[str]) -> TableRow:
-    cells = [(name, cell) for name, cell in zip_longest(names, record) if cell]
-    return TableRow(
-        number,
-        cells={name: cell for name, cell in cells if name},
-        stray_value=next((cell for name, cell in cells if not name), None),
-    )
+    cells = {name: cell for name, cell in zip(names, record, strict=False) if name and cell}
+    return TableRow(number, cells, find_stray_value(record, names))
 
 
 def read_table(content: bytes, row_model: type[ImportRow]) -> Table:

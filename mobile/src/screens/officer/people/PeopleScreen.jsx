@@ -1,9 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
-import { IconButton } from '../../../components/IconButton';
 import { QueryBoundary } from '../../../components/QueryBoundary';
 import { ScreenFrame } from '../../../components/Screen';
 import { usePerson } from '../../../hooks/usePeople';
@@ -21,7 +20,6 @@ function SelectedPerson({ userId }) {
 function ListWithDetails() {
   const { t } = useTranslation();
   const styles = useStyles();
-  const insets = useSafeAreaInsets();
   const [selectedId, setSelectedId] = useState(null);
   return (
     <View style={styles.panes}>
@@ -32,7 +30,7 @@ function ListWithDetails() {
         <ScrollView
           key={selectedId}
           keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[styles.details, { paddingBottom: insets.bottom + 16 }]}
+          contentContainerStyle={styles.details}
         >
           {selectedId ? (
             <SelectedPerson userId={selectedId} />
@@ -55,8 +53,8 @@ export function PeopleScreen({ navigation }) {
   return (
     <ScreenFrame
       title={t('people.title')}
-      trailing={
-        <IconButton
+      footer={
+        <Button
           icon="person-add-outline"
           label={t('people.add.title')}
           onPress={() => navigation.navigate('AddPerson')}

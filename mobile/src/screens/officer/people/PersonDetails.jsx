@@ -40,9 +40,8 @@ function PersonLicences({ person }) {
             expiry: formatExpiry(licence.expiry),
           })}
           onPress={() => navigation.navigate('LicenceDetail', { licenceId: licence.id })}
-        >
-          <LicenceStatusPill licence={licence} />
-        </ListRow>
+          status={<LicenceStatusPill licence={licence} />}
+        />
       ))}
       <Button variant="link" {...issueButtonProps} />
     </RowCard>

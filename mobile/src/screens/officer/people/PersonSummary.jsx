@@ -41,7 +41,12 @@ export function PersonSummary({ person, isInList = false }) {
         >
           {displayName}
         </AppText>
-        <AppText variant="secondary" color="textMuted" selectable={!isInList}>
+        <AppText
+          variant="secondary"
+          color="textMuted"
+          selectable={!isInList}
+          numberOfLines={isInList ? 1 : undefined}
+        >
           {email}
         </AppText>
         {(hasRolePill || hasStatusPill) && (
