@@ -1,11 +1,12 @@
 import { useEffect } from 'react';
-import { useFormContext, useWatch } from 'react-hook-form';
+import { useController, useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Divider } from '../../components/Divider';
+import { FieldError, FormField } from '../../components/form/FormField';
 import { SelectField } from '../../components/form/SelectField';
-import { TextField } from '../../components/form/TextField';
 import { IconButton } from '../../components/IconButton';
+import { TextBox } from '../../components/InputFrame';
 import { useReceivers } from '../../hooks/useReceivers';
 import { useReference } from '../../hooks/useReference';
 import { useTheme } from '../../theme';
@@ -19,6 +20,19 @@ function useErrorRevalidation(fieldName, remainingKg) {
   }, [fieldName, remainingKg, getFieldState, trigger]);
 }
 
+/** Unlike a `TextField`, it shows no error, as half a line is too narrow for one. */
+function AmountInput({ field, label, ...inputProps }) {
+  const { isLargeText } = useTheme();
+  const { ref, value, onChange, onBlur } = field;
+  return (
+    <View style={!isLargeText && styles.cell}>
+      <FormField label={label}>
+        <TextBox ref={ref} isNumeric value={value} onChangeText={onChange} onBlur={onBlur} {...inputProps} />
+      </FormField>
+    </View>
+  );
+}
+
 /** The receiver, weight and price of the line `name`. `lineNumber` counts within its species. */
 export function DisposalLineFields({ name, balance, lineNumber, onRemove }) {
   const { t } = useTranslation();
@@ -26,8 +40,10 @@ export function DisposalLineFields({ name, balance, lineNumber, onRemove }) {
   const { isUnregistered } = useReceivers();
   const { pickerProps } = useReceiverChoices();
   const receiverId = useWatch({ name: `${name}.receiverId` });
+  const weight = useController({ name: `${name}.weightKg` });
+  const price = useController({ name: `${name}.priceAud` });
   const labelValues = { species: useReference().getSpeciesName(balance.species), lineNumber };
-  useErrorRevalidation(`${name}.weightKg`, balance.remainingKg);
+  useErrorRevalidation(weight.field.name, balance.remainingKg);
 
   return (
     <View style={styles.line}>
@@ -40,25 +56,23 @@ export function DisposalLineFields({ name, balance, lineNumber, onRemove }) {
         {...pickerProps}
       />
       <View style={[styles.amounts, !isLargeText && styles.row]}>
-        <View style={!isLargeText && styles.cell}>
-          <TextField
-            isNumeric
-            name={`${name}.weightKg`}
-            label={t('disposal.weight')}
-            aria-label={t('disposal.weightOf', labelValues)}
-            unit={t('fields.kg')}
-          />
-        </View>
-        <View style={!isLargeText && styles.cell}>
-          <TextField
-            isNumeric
-            name={`${name}.priceAud`}
-            label={t('disposal.price')}
-            aria-label={t('disposal.priceOf', labelValues)}
-            icon="logo-usd"
-          />
-        </View>
+        <AmountInput
+          field={weight.field}
+          hasError={weight.fieldState.invalid}
+          label={t('disposal.weight')}
+          aria-label={t('disposal.weightOf', labelValues)}
+          unit={t('fields.kg')}
+        />
+        <AmountInput
+          field={price.field}
+          hasError={price.fieldState.invalid}
+          label={t('disposal.price')}
+          aria-label={t('disposal.priceOf', labelValues)}
+          icon="logo-usd"
+        />
       </View>
+      <FieldError error={weight.fieldState.error} />
+      <FieldError error={price.fieldState.error} />
       <IconButton
         icon="close"
         size={20}

@@ -9,7 +9,7 @@ const MAX_RECENT_BUYER_COUNT = 3;
 export function useReceiverChoices() {
   const { t } = useTranslation();
   const { operations } = useOperations();
-  const { receivers, getReceiverName } = useReceivers();
+  const { receivers, getReceiverName, isUnregistered } = useReceivers();
   const recentBuyerNumbers = listRecentBuyerNumbers(operations).slice(0, MAX_RECENT_BUYER_COUNT);
   const otherBuyerNumbers = receivers
     .map((receiver) => receiver.buyerNumber)
@@ -26,9 +26,12 @@ export function useReceiverChoices() {
     { ...buildOption(PERSONAL_USE, 'notSold'), hint: '' },
     ...otherBuyerNumbers.map((buyerNumber) => buildOption(buyerNumber, 'register')),
   ];
-  const buildTypedOption = (text) => ({
-    ...buildOption(normaliseBuyerNumber(text), 'other'),
-    hint: t('disposal.notInRegister'),
-  });
+
+  function buildTypedOption(text) {
+    const buyerNumber = normaliseBuyerNumber(text);
+    const hint = isUnregistered(buyerNumber) ? t('disposal.notInRegister') : '';
+    return { ...buildOption(buyerNumber, 'other'), hint };
+  }
+
   return { recentBuyerNumbers, pickerProps: { options, buildTypedOption } };
 }

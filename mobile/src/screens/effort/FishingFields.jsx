@@ -1,9 +1,11 @@
+import { useState } from 'react';
 import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SelectField } from '../../components/form/SelectField';
 import { TextField } from '../../components/form/TextField';
 import { WeightLinesField } from '../../components/form/WeightLinesField';
+import { Icon } from '../../components/Icon';
 import { ListRow, RowCard } from '../../components/ListRow';
 import { PositionField } from '../../components/position/PositionField';
 import { buildRepeatedDayValues, EFFORT_UNITS } from '../../domain/effortDayForm';
@@ -18,12 +20,14 @@ function RepeatDayRow({ content }) {
   const { t } = useTranslation();
   const { formatDay } = useTimeText();
   const { getValues, setValue } = useFormContext();
+  const [isApplied, setIsApplied] = useState(false);
 
   function repeatDay() {
     const repeatedValues = buildRepeatedDayValues(getValues(), content);
     for (const [name, value] of Object.entries(repeatedValues)) {
       setValue(name, value, { shouldValidate: name !== 'catch' });
     }
+    setIsApplied(true);
   }
 
   return (
@@ -31,7 +35,8 @@ function RepeatDayRow({ content }) {
       <ListRow
         icon="repeat-outline"
         title={t('effort.sameAs', { day: formatDay(content.date, { isMidSentence: true }) })}
-        subtitle={t('effort.sameAsHint')}
+        subtitle={t(isApplied ? 'effort.sameAsApplied' : 'effort.sameAsHint')}
+        trailing={isApplied && <Icon name="checkmark-circle" color="success" size={24} />}
         onPress={repeatDay}
       />
     </RowCard>
@@ -51,7 +56,7 @@ export function FishingFields({ operation, symbol, date }) {
 
   return (
     <>
-      {previousDay && <RepeatDayRow content={previousDay.content} />}
+      {previousDay && <RepeatDayRow key={previousDay.id} content={previousDay.content} />}
       <PositionField name="position" shouldLocateOnOpen={isAtSeaOnDate} />
       <SelectField
         name="gear"

@@ -13,9 +13,11 @@ import { formatCalendarDate, toMs } from '../../domain/time';
 import { useOperations } from '../../hooks/useOperations';
 import { useDrafts } from '../../hooks/useRuntime';
 import { useTimeText } from '../../hooks/useTimeText';
+import { useTheme } from '../../theme';
 
 function DraftRow({ draft, onResume, onDelete }) {
   const { t } = useTranslation();
+  const { isCompact } = useTheme();
   const { formatAge } = useTimeText();
   const operation = useOperations().operations.find(({ id }) => id === draft.operationId);
   // A trip can have a draft for each day of its log.
@@ -26,7 +28,7 @@ function DraftRow({ draft, onResume, onDelete }) {
     <View style={styles.row}>
       <View style={styles.resumeButton}>
         <ListRow
-          icon="create-outline"
+          icon={isCompact ? undefined : 'create-outline'}
           title={title}
           subtitle={[operation?.vesselName, editedText].filter(Boolean).join(' · ')}
           onPress={onResume}

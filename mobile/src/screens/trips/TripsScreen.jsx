@@ -10,26 +10,22 @@ import { ScreenFrame } from '../../components/Screen';
 import { SpacedRow } from '../../components/SpacedRow';
 import { SyncLabel } from '../../components/SyncLabel';
 import { formatKg } from '../../domain/numbers';
-import { toBrisbaneDate } from '../../domain/time';
+import { formatCalendarDate, toBrisbaneDate } from '../../domain/time';
 import { getTotalCatchKg, sortOpenFirst } from '../../domain/tripSummary';
 import { useAuthorities } from '../../hooks/useAuthorities';
 import { useOperations } from '../../hooks/useOperations';
-import { useTimeText } from '../../hooks/useTimeText';
 import { TripPills } from './TripPills';
 
 function TripCard({ operation, onPress }) {
   const { t } = useTranslation();
-  const { formatDay } = useTimeText();
   const { departAt, landedAt, vesselName, symbol, landingPlace } = operation;
   const departDate = toBrisbaneDate(departAt);
   const lastDate = toBrisbaneDate(landedAt ?? departAt);
+  const lastDateText = formatCalendarDate(lastDate, 'd MMM yyyy');
   const dateText =
     departDate === lastDate
-      ? formatDay(departDate)
-      : t('trips.dateRange', {
-          first: formatDay(departDate),
-          last: formatDay(lastDate, { isMidSentence: true }),
-        });
+      ? lastDateText
+      : t('trips.dateRange', { first: formatCalendarDate(departDate, 'd MMM'), last: lastDateText });
 
   return (
     <Card onPress={onPress} style={styles.card}>
@@ -40,7 +36,7 @@ function TripCard({ operation, onPress }) {
             {[vesselName, symbol, landingPlace].join(' · ')}
           </AppText>
         </View>
-        <SpacedRow>
+        <SpacedRow style={styles.summary}>
           <TripPills operation={operation} />
           <AppText variant="bodyStrong">{formatKg(getTotalCatchKg(operation))}</AppText>
         </SpacedRow>
@@ -88,5 +84,6 @@ export function TripsScreen({ navigation }) {
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  summary: { rowGap: 8 },
   text: { flex: 1, gap: 8 },
 });
