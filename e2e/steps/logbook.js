@@ -1,19 +1,24 @@
-/** Steps on the catch log and disposal screens. */
+import { addSpecies, tapButton } from './notices';
 
-export function getButton(page, name) {
-  return page.getByRole('button', { name, exact: typeof name === 'string' });
-}
-
-export async function addCatchLine(page, speciesName, { weightKg, count = '' }) {
-  await getButton(page, 'Add species').click();
-  await page.getByRole('radio', { name: speciesName }).click();
-  await page.getByLabel(`${speciesName} weight in kg`).fill(weightKg);
+export async function addCatchLine(page, speciesName, { weightKg, count }) {
+  await addSpecies(page, speciesName, weightKg);
   await page.getByLabel(`${speciesName} count`).fill(count);
 }
 
-/** Opens the picker behind the button `buttonName`, and chooses the match of `searchText`. */
+export async function chooseLogDate(page, calendarDate) {
+  await tapButton(page, /^Date:/);
+  await page.getByLabel('Picker value').fill(calendarDate);
+  await tapButton(page, /^Set$/);
+}
+
+export async function chooseNoFishing(page) {
+  await page.getByRole('radio', { name: 'No fishing' }).click();
+  await page.getByRole('radio', { name: 'Bad weather' }).click();
+}
+
+/** Opens the picker behind the button `buttonName`, and chooses the first match of `searchText`. */
 export async function chooseReceiver(page, buttonName, searchText) {
-  await getButton(page, buttonName).click();
-  await page.getByLabel('Search, or type another').fill(searchText);
+  await tapButton(page, buttonName);
+  await page.getByRole('dialog').getByRole('searchbox').fill(searchText);
   await page.getByRole('dialog').getByRole('radio', { name: searchText }).first().click();
 }

@@ -1,6 +1,7 @@
 /** The rules of the catch disposal record. A `line` has `species`, `weightKg` and `receiverId`. */
 import { sumExactly } from './numbers';
 import { getLoggedWeights, getNoticeWeights, listCurrentSubmissions } from './operations';
+import { isQuotaSpecies } from './quota';
 import { sumWeightsBySpecies } from './submissions';
 
 export const PERSONAL_USE = 'personal_use';
@@ -31,10 +32,10 @@ export function listSpeciesBalances(landedWeights, lines) {
 /** Returns the logged species that need a weight or retained notice and are on none. */
 export function listUnreportedQuotaSpecies(operation, reference) {
   const noticeWeights = getNoticeWeights(operation, ['weight', 'retained']);
-  return [...getLoggedWeights(operation).keys()].filter((species) => {
-    const category = reference.findQuotaCategory(reference.findSpecies(species)?.quotaCategory);
-    return category?.fisheries.includes(operation.fishery) && !noticeWeights.has(species);
-  });
+  return [...getLoggedWeights(operation).keys()].filter(
+    (species) =>
+      isQuotaSpecies(species, operation.fishery, reference) && !noticeWeights.has(species),
+  );
 }
 
 /** Returns each buyer that `lines` name, once, in the order of their first line. */

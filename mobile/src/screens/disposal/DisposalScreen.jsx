@@ -1,6 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { SubmissionFormScreen } from '../../components/form/SubmissionFormScreen';
 import { OperationGate } from '../../components/OperationGate';
@@ -12,8 +10,10 @@ import {
   buildDisposalSubmission,
   buildInitialDisposalValues,
 } from '../../domain/disposalForm';
+import { useAuthorities } from '../../hooks/useAuthorities';
 import { useOperations } from '../../hooks/useOperations';
 import { useSubmissionForm } from '../../hooks/useSubmissionForm';
+import { NextActionButton } from '../trips/NextActionButton';
 import { DisposalFields } from './DisposalFields';
 import { DisposalReview } from './DisposalReview';
 
@@ -42,8 +42,7 @@ function DisposalForm({ title, operation }) {
 
 function NotLandedScreen({ title, operation }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const noticeParams = { kind: 'weight', operationId: operation.id };
+  const { ineligibilityCause } = useAuthorities();
   return (
     <Screen title={title}>
       <TripCaption operation={operation} />
@@ -52,10 +51,7 @@ function NotLandedScreen({ title, operation }) {
         title={t('disposal.notLanded.title')}
         hint={t('disposal.notLanded.hint')}
       >
-        <Button
-          label={t('trips.lodgeWeight')}
-          onPress={() => navigation.replace('QuotaNotice', noticeParams)}
-        />
+        {!ineligibilityCause && <NextActionButton operation={operation} />}
       </EmptyState>
     </Screen>
   );

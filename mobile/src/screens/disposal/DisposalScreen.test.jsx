@@ -159,8 +159,8 @@ test('a trip that landed nothing is closed with an empty record', async () => {
   expect(lines).toEqual([]);
 });
 
-test('an active trip is sent to its weight notice first', async () => {
+test('an active trip has no disposal form yet', async () => {
   await renderForm([buildOperationReply()]);
 
-  expect(await screen.findByRole('heading', { name: 'Weigh the catch first' })).toBeOnTheScreen();
+  expect(await screen.findByRole('heading', { name: 'This trip hasn’t landed' })).toBeOnTheScreen();
 });

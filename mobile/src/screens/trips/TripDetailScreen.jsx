@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
-import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Divider } from '../../components/Divider';
 import { KeyValueRow } from '../../components/KeyValueRow';
@@ -19,13 +18,8 @@ import { useNow } from '../../hooks/useNow';
 import { useOperations } from '../../hooks/useOperations';
 import { useReference } from '../../hooks/useReference';
 import { useTimeText } from '../../hooks/useTimeText';
+import { NextActionButton } from './NextActionButton';
 import { TripPills } from './TripPills';
-
-/** The form that moves an operation on from each open status. */
-const NEXT_STEPS = {
-  active: { labelKey: 'trips.lodgeWeight', routeName: 'QuotaNotice', params: { kind: 'weight' } },
-  landed: { labelKey: 'trips.createDisposal', routeName: 'Disposal' },
-};
 
 function TripFactsCard({ operation }) {
   const { t } = useTranslation();
@@ -68,15 +62,9 @@ function TripDetail({ title, operation }) {
   const { query } = useOperations();
   const { ineligibilityCause } = useAuthorities();
   const missingCount = listMissingDates(operation, useNow()).length;
-  const nextStep = NEXT_STEPS[operation.status];
   const operationId = operation.id;
-
-  const footer = nextStep && !ineligibilityCause && (
-    <Button
-      label={t(nextStep.labelKey)}
-      onPress={() => navigation.navigate(nextStep.routeName, { ...nextStep.params, operationId })}
-    />
-  );
+  const hasNextAction = operation.status !== 'closed' && !ineligibilityCause;
+  const footer = hasNextAction && <NextActionButton operation={operation} />;
 
   return (
     <Screen title={title} footer={footer} onRefresh={query.refetch}>

@@ -65,7 +65,7 @@ test('a landed trip leads to its disposal record', async () => {
   addSubmission(operation, 'quota_notice', buildWeightContent(250));
   await renderTrip(operation);
 
-  await press('Create disposal record');
+  await press('Send disposal record');
 
   expect(await screen.findByText('250 kg landed')).toBeOnTheScreen();
 });
