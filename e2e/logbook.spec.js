@@ -103,7 +103,12 @@ test('a whole reef line trip is recorded offline, across a reload, and sent on r
 }) => {
   test.slow();
   const fisher = await createAccount('fisher');
+  const registerSync = page.waitForEvent(
+    'requestfinished',
+    (request) => request.method() === 'GET' && request.url().endsWith('/receivers'),
+  );
   await logIn(fisher);
+  await registerSync;
   await expect(page.getByText('600 kg')).toBeVisible();
   await network.goOffline();
 

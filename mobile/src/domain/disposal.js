@@ -50,7 +50,7 @@ export function listRecentBuyerNumbers(operations) {
   return listBuyerNumbers(records.flatMap((record) => record.content.lines));
 }
 
-/** Returns a typed buyer number as the register holds it. */
-export function normaliseBuyerNumber(text) {
-  return text.trim().toUpperCase();
+/** Returns `text` as the register holds numbers, or null for a name, which has no digit. */
+export function parseBuyerNumber(text) {
+  return /\d/.test(text) ? text.trim().toUpperCase() : null;
 }

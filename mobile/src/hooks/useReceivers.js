@@ -6,7 +6,7 @@ import { useApiQuery } from './useApi';
 /** The register of buyers as it was last synced. `findReceiver` returns undefined if unknown. */
 export function useReceivers() {
   const { t } = useTranslation();
-  const { data } = useApiQuery({
+  const { data, isFetching } = useApiQuery({
     topic: 'reference',
     path: '/receivers',
     isPersisted: true,
@@ -30,5 +30,6 @@ export function useReceivers() {
     return Boolean(data) && receiverId !== PERSONAL_USE && !findReceiver(receiverId);
   }
 
-  return { receivers, getReceiverName, getReceiverNames, isUnregistered };
+  const isRegisterMissing = !data && !isFetching;
+  return { receivers, isRegisterMissing, getReceiverName, getReceiverNames, isUnregistered };
 }

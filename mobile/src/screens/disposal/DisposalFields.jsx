@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useFieldArray, useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { Banner } from '../../components/Banner';
 import { Chip, ChipRow } from '../../components/Chip';
 import { EmptyState } from '../../components/EmptyState';
 import { FormField } from '../../components/form/FormField';
@@ -58,6 +59,7 @@ function WholeCatchReceiver({ lineValues }) {
 /** A card for each species of `landedWeights`, with the lines that assign it. */
 export function DisposalFields({ landedWeights }) {
   const { t } = useTranslation();
+  const { isRegisterMissing } = useReceivers();
   const { fields, append, remove } = useFieldArray({ name: 'lines' });
   const lineValues = useWatch({ name: 'lines' });
   const balances = listSpeciesBalances(landedWeights, toDisposalLines(lineValues));
@@ -75,6 +77,7 @@ export function DisposalFields({ landedWeights }) {
 
   return (
     <>
+      {isRegisterMissing && <Banner icon="cloud-offline-outline" text={t('disposal.noRegister')} />}
       {lineValues.length > 0 && <WholeCatchReceiver lineValues={lineValues} />}
       {balances.map((balance) => (
         <SpeciesDisposalCard

@@ -9,6 +9,7 @@ import {
 } from '../../../test/builders';
 import { addEffortDay, buildDisposalLine, getDateBeforeToday } from '../../../test/logbookBuilders';
 import { press, renderApp, typeText } from '../../../test/renderApp';
+import { dropConnection } from '../../../test/stubServer';
 
 const FIRST_WEIGHT = 'Weight in kg, Common coral trout line 1';
 const routes = { 'GET /receivers': buildPage([{ buyerNumber: 'B1', name: 'Reef Fresh' }]) };
@@ -98,6 +99,27 @@ test('a typed buyer number is sent in upper case', async () => {
   const { lines } = await sendRecord(server);
 
   expect(lines).toEqual([buildDisposalLine('X77', 200)]);
+});
+
+test('a name that is not in the register is not taken for a buyer number', async () => {
+  await renderForm();
+  await press('Find a receiver');
+
+  await typeText('Search, or type another', 'Trinity');
+
+  expect(screen.queryByRole('radio', { name: /Trinity/i })).toBeNull();
+});
+
+test('the form says when the register could not be synced', async () => {
+  const operations = [buildLandedOperation()];
+
+  await renderApp({
+    route: ['Disposal'],
+    operations,
+    routes: { 'GET /receivers': dropConnection },
+  });
+
+  expect(await screen.findByText(/list of buyers isn’t on your phone/)).toBeOnTheScreen();
 });
 
 test('a recent buyer takes the whole catch in one tap', async () => {

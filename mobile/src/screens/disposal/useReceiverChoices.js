@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { listRecentBuyerNumbers, normaliseBuyerNumber, PERSONAL_USE } from '../../domain/disposal';
+import { listRecentBuyerNumbers, parseBuyerNumber, PERSONAL_USE } from '../../domain/disposal';
 import { useOperations } from '../../hooks/useOperations';
 import { useReceivers } from '../../hooks/useReceivers';
 
@@ -28,7 +28,8 @@ export function useReceiverChoices() {
   ];
 
   function buildTypedOption(text) {
-    const buyerNumber = normaliseBuyerNumber(text);
+    const buyerNumber = parseBuyerNumber(text);
+    if (!buyerNumber) return null;
     const hint = isUnregistered(buyerNumber) ? t('disposal.notInRegister') : '';
     return { ...buildOption(buyerNumber, 'other'), hint };
   }

@@ -14,6 +14,7 @@ import { useAuthorities } from '../../hooks/useAuthorities';
 import { useNow } from '../../hooks/useNow';
 import { useOperations } from '../../hooks/useOperations';
 import { useTimeText } from '../../hooks/useTimeText';
+import { ReadOnlyBanner } from '../home/ReadOnlyBanner';
 import { CatchTotalsCard } from './CatchTotalsCard';
 import { LogDayRow } from './LogDayRow';
 import { LogDaySheet } from './LogDaySheet';
@@ -51,9 +52,8 @@ function CatchLog({ title, operation }) {
   const header = (
     <>
       <TripCaption operation={operation} />
-      {!isEditable && (
-        <Banner tone="neutral" text={t(ineligibilityCause ? 'effort.readOnly' : 'effort.closed')} />
-      )}
+      <ReadOnlyBanner />
+      {operation.status === 'closed' && <Banner tone="neutral" text={t('effort.closed')} />}
       {rows.length > 0 && (
         <>
           <CatchTotalsCard operation={operation} missingCount={missingCount} />

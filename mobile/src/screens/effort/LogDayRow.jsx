@@ -18,7 +18,7 @@ export function LogDayRow({ date, dayNumber, submission, onPress }) {
         tone="warning"
         title={formatDay(date)}
         subtitle={t('effort.dayNumber', { dayNumber })}
-        trailing={
+        status={
           <StatusPill tone="warning" icon="alert-circle-outline" label={t('effort.notLogged')} />
         }
         onPress={onPress}
@@ -36,7 +36,7 @@ export function LogDayRow({ date, dayNumber, submission, onPress }) {
       tone={content.noFishingReason ? 'neutral' : 'info'}
       title={formatDay(date)}
       subtitle={t('effort.dayResult', { dayNumber, result })}
-      trailing={<SubmissionStatePill state={state} />}
+      status={<SubmissionStatePill state={state} />}
       onPress={onPress}
     />
   );
