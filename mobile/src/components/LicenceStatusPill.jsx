@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { EXPIRY_WARNING_DAYS } from '../domain/admin/licences';
-import { getLicenceStatus } from '../domain/eligibility';
+import { getLicenceStatus, isExpiringSoon } from '../domain/eligibility';
 import { countDaysBetween, toBrisbaneDate } from '../domain/time';
 import { useRuntime } from '../hooks/useRuntime';
 import { StatusPill } from './StatusPill';
@@ -16,11 +15,11 @@ export const LICENCE_STATUS_STYLES = {
 export function LicenceStatusPill({ licence }) {
   const { t } = useTranslation();
   const nowMs = useRuntime().clock.getNowMs();
-  const status = getLicenceStatus(licence, nowMs);
-  const daysLeft = countDaysBetween(toBrisbaneDate(nowMs), licence.expiry);
-  if (status === 'active' && daysLeft <= EXPIRY_WARNING_DAYS) {
+  if (isExpiringSoon(licence, nowMs)) {
+    const daysLeft = countDaysBetween(toBrisbaneDate(nowMs), licence.expiry);
     const label = t('admin.expiresIn', { count: daysLeft });
     return <StatusPill {...LICENCE_STATUS_STYLES.expiring} label={label} />;
   }
+  const status = getLicenceStatus(licence, nowMs);
   return <StatusPill {...LICENCE_STATUS_STYLES[status]} label={t(`admin.statuses.${status}`)} />;
 }

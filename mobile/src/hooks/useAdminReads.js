@@ -21,14 +21,6 @@ export function useLicence(licenceId) {
   return useApiQuery({ topic: 'authorities', path, staleTime: 0 });
 }
 
-export function useFisherSearch(search) {
-  return useSearchedList({ path: '/officer/users', search, filters: { role: 'fisher' } });
-}
-
-export function useHolder(userId) {
-  return useApiQuery({ topic: 'authorities', path: `/officer/users/${userId}` });
-}
-
 export function useQuotaSeasons() {
   return useApiQuery({ topic: 'reference', path: '/officer/quota-seasons' });
 }

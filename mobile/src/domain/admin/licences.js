@@ -2,7 +2,6 @@ import { UTCDate } from '@date-fns/utc';
 import { addYears, format } from 'date-fns';
 import { formatCalendarDate } from '../time';
 
-export const EXPIRY_WARNING_DAYS = 30;
 const FINANCIAL_YEAR_END = '06-30';
 
 export function formatExpiry(calendarDate) {

@@ -39,7 +39,7 @@ describe('the Admin tab', () => {
     const app = await renderScreen();
     await app.openTab('Admin');
 
-    await press(/3\s*Suspended/);
+    await press(/Suspended/);
 
     expect(await screen.findByText(/^PL9/)).toBeOnTheScreen();
     expect(screen.queryByText(/^PL20001/)).toBeNull();

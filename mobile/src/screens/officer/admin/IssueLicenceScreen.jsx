@@ -8,14 +8,15 @@ import { Screen } from '../../../components/Screen';
 import { licenceSchema } from '../../../domain/admin/forms';
 import { suggestLicenceType } from '../../../domain/admin/licences';
 import { useIssueLicence } from '../../../hooks/useAdminChanges';
-import { useFisherSearch, useHolder } from '../../../hooks/useAdminReads';
+import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
+import { usePeople, usePerson } from '../../../hooks/usePeople';
 import { useRequestForm } from '../../../hooks/useRequestForm';
 import { CodeField, ExpiryField } from './forms/fields';
 import { SearchField } from './forms/SearchField';
 import { SymbolsField } from './forms/SymbolsField';
 
 function useHolderOptions(search) {
-  const { query, items } = useFisherSearch(search);
+  const { query, items } = usePeople({ search: useDebouncedValue(search), role: 'fisher' });
   const options = items.map((user) => ({
     value: user.id,
     label: user.displayName,
@@ -80,7 +81,7 @@ function IssueLicenceForm({ holder, initialType }) {
 
 function IssueToHolder({ holderUserId, initialType }) {
   const { t } = useTranslation();
-  const query = useHolder(holderUserId);
+  const query = usePerson(holderUserId);
   if (query.data) return <IssueLicenceForm holder={query.data} initialType={initialType} />;
   return (
     <Screen title={t('admin.issue.title')}>

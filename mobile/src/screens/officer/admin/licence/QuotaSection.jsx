@@ -1,7 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ListRow } from '../../../../components/ListRow';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../../../components/AppText';
+import { Icon } from '../../../../components/Icon';
+import { QuotaBar } from '../../../../components/QuotaBar';
+import { SpacedRow } from '../../../../components/SpacedRow';
 import { StatusPill } from '../../../../components/StatusPill';
+import { Touchable } from '../../../../components/Touchable';
 import { formatKg } from '../../../../domain/numbers';
 import { AdjustmentSheet } from '../forms/AdjustmentSheet';
 import { AllocationSheet } from '../forms/AllocationSheet';
@@ -9,26 +14,38 @@ import { LicenceSection } from './LicenceSection';
 
 function QuotaRow({ unit, onPress }) {
   const { t } = useTranslation();
+  const isOverQuota = unit.availableKg < 0;
   const balance = formatKg(Math.abs(unit.availableKg));
   return (
-    <ListRow
-      title={`${unit.species} · ${unit.season}`}
-      subtitle={t('admin.quota.usage', {
-        reported: formatKg(unit.reportedKg),
-        allocation: formatKg(unit.allocationKg),
-      })}
-      onPress={onPress}
-    >
-      {unit.availableKg < 0 ? (
-        <StatusPill
-          tone="danger"
-          icon="warning-outline"
-          label={t('admin.quota.over', { balance })}
-        />
-      ) : (
-        <StatusPill tone="info" icon="scale-outline" label={t('admin.quota.left', { balance })} />
-      )}
-    </ListRow>
+    <Touchable accessibilityHint={t('admin.quota.adjustHint')} onPress={onPress} style={styles.row}>
+      <View style={styles.content}>
+        <SpacedRow>
+          <AppText variant="bodyStrong">{unit.species}</AppText>
+          {isOverQuota ? (
+            <StatusPill
+              tone="danger"
+              icon="warning-outline"
+              label={t('admin.quota.over', { balance })}
+            />
+          ) : (
+            <AppText variant="label">{t('admin.quota.left', { balance })}</AppText>
+          )}
+        </SpacedRow>
+        <QuotaBar unit={unit} pendingKg={0} />
+        <SpacedRow>
+          <AppText variant="secondary" color="textMuted">
+            {t('admin.quota.usage', {
+              reported: formatKg(unit.reportedKg),
+              allocation: formatKg(unit.allocationKg),
+            })}
+          </AppText>
+          <AppText variant="secondary" color="textMuted">
+            {unit.season}
+          </AppText>
+        </SpacedRow>
+      </View>
+      <Icon name="chevron-forward" />
+    </Touchable>
   );
 }
 
@@ -55,3 +72,8 @@ export function QuotaSection({ licence }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: 8, paddingVertical: 12 },
+  content: { flex: 1, gap: 6 },
+});
