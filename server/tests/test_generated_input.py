@@ -8,16 +8,19 @@ import os
 from functools import cache
 from pathlib import Path
 from urllib.parse import quote, urlencode
+from uuid import uuid4
 
 import pytest
+from httpx import ASGITransport, AsyncClient
 from hypothesis import HealthCheck, Phase, given, seed, settings
 from hypothesis import strategies as st
 from hypothesis_jsonschema import from_schema
 
 from landfall.domain.enums import Role
+from landfall.domain.time import get_now, to_brisbane_date
 from tests.conftest import TEST_SETTINGS
 from tests.support.factories import create_user
-from tests.support.notices import CORAL_TROUT, build_weight_notice, format_from_now, lodge_notice
+from tests.support.notices import CORAL_TROUT, build_retained_notice, format_from_now, lodge_notice
 
 EXAMPLES_PER_ROUTE = int(os.environ.get("EXAMPLES_PER_ROUTE", "8"))
 OPENAPI = json.loads((Path(__file__).parents[1] / "openapi.json").read_text(encoding="utf-8"))
@@ -108,7 +111,7 @@ async def send_request(client, method, path, operation, fields):
 @pytest.fixture
 async def known_values(session, fisher, fisher_client, active_operation, quota_unit):
     """Values that refer to stored records, so that requests get past the lookups."""
-    notice = build_weight_notice(active_operation)
+    notice = build_retained_notice(active_operation)
     names_by_id = {
         (await lodge_notice(fisher_client, notice))["id"]: ["submission_id", "submissionId"],
         active_operation["id"]: ["operationId"],
@@ -121,8 +124,15 @@ async def known_values(session, fisher, fisher_client, active_operation, quota_u
     past_times = dict.fromkeys(["submittedAt", "at", "landedAt", "departAt"], format_from_now())
     future_times = dict.fromkeys(["expectedLandAt", "newExpectedAt"], format_from_now(hours=3))
     codes = {"species": CORAL_TROUT, "symbol": "RQ", "category": "CT", "group": "turtle"}
-    numbers = {"weightKg": 12.5, "priceAud": 99.95, "allocationKg": 500}
-    return ids | past_times | future_times | codes | numbers
+    numbers = {"weightKg": 12.5, "priceAud": 99.95, "previousAllocationKg": 1000}
+    dates = {"date": str(to_brisbane_date(get_now())), "expiry": "2099-12-31"}
+    unset = dict.fromkeys(["supersedesId", "speciesId", "cursor", "season"])
+    switched_off = dict.fromkeys(["nilCatch", "transhipping", "filleting"], False)
+    return ids | past_times | future_times | codes | numbers | dates | unset | switched_off
+
+
+def generate_unique_values():
+    return {"id": str(uuid4()), "email": f"{uuid4().hex}@example.com"}
 
 
 @pytest.mark.parametrize(("method", "path", "operation"), ROUTES)
@@ -137,16 +147,23 @@ async def known_values(session, fisher, fisher_client, active_operation, quota_u
 )
 @given(data=st.data())
 async def test_route_answers_generated_input_without_a_server_error(
-    session, create_client, fisher, known_values, method, path, operation, data
+    app, session, create_client, fisher, known_values, method, path, operation, data
 ):
     is_officer_route = path.startswith("/officer/")
     user = await create_user(session, Role.OFFICER) if is_officer_route else fisher.user
-    client = await create_client(user)
+    # An address of its own keeps failed sign-ins from counting against other requests and tests.
+    transport = ASGITransport(app, client=(uuid4().hex, 0))
+    signed_in = await create_client(user)
+    client = AsyncClient(
+        transport=transport, base_url=signed_in.base_url, headers=signed_in.headers
+    )
     generated = data.draw(build_request_strategy(method, path))
-    plausible = substitute_fields(generated, known_values)
+    plausible = substitute_fields(generated, known_values | generate_unique_values())
     random = data.draw(st.randoms(use_true_random=True))
     damaged = [
-        substitute_fields(plausible, {name: random.choice(AWKWARD_VALUES)})
+        substitute_fields(
+            plausible, generate_unique_values() | {name: random.choice(AWKWARD_VALUES)}
+        )
         for name in dict.fromkeys(list_field_names(plausible))
     ]
 
