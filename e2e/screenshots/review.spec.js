@@ -88,8 +88,8 @@ test.describe('tablet', () => {
   test('list beside detail', async ({ page, variants, textScale, captureScreen }) => {
     test.skip(textScale > 1, 'The tablet variant is captured once.');
     await page.setViewportSize(variants[0].viewport);
-    await getButton(page, /Emergency notice/).click();
-    await expect(page.getByText('This trip')).toBeAttached();
+    await getButton(page, / · /).click();
+    await expect(page.getByText('Receipt number')).toBeAttached();
     await captureScreen('inbox');
 
     await page.getByRole('tab', { name: 'Arrivals' }).click();
