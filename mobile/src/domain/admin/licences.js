@@ -41,10 +41,16 @@ export function listSetupSteps({ fisherLicence, primaryLicence, isAssociated, ha
   return [
     { name: 'fisherLicence', isDone: fisherLicence !== null },
     { name: 'primaryLicence', isDone: primaryLicence !== null },
+    { name: 'symbols', isDone: Boolean(primaryLicence?.symbols.length) },
     { name: 'association', isDone: isAssociated },
     { name: 'vessel', isDone: Boolean(primaryLicence?.primaryVesselId) },
     { name: 'quota', isDone: hasQuota },
   ];
+}
+
+/** Returns the units of current and future seasons. */
+export function listUnendedUnits(quotaUnits, today) {
+  return quotaUnits.filter((unit) => unit.endsOn >= today);
 }
 
 /** Returns the codes of the fisheries that `symbols` belong to. */

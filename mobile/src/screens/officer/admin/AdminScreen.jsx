@@ -57,6 +57,7 @@ function LicenceCountTiles({ counts }) {
   );
   return (
     <Columns
+      gap={8}
       start={<CountTileRow>{['active', 'expiring'].map(renderTile)}</CountTileRow>}
       end={<CountTileRow>{['suspended', 'expired'].map(renderTile)}</CountTileRow>}
     />

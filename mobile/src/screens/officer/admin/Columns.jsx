@@ -2,12 +2,12 @@ import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../../theme';
 
 /** Two groups of cards: side by side on a tablet, and one after the other on a phone. */
-export function Columns({ start, end }) {
+export function Columns({ start, end, gap = 12 }) {
   const { isTablet, isLargeText } = useTheme();
   const isSideBySide = isTablet && !isLargeText;
-  const columnStyle = [styles.column, isSideBySide && styles.half];
+  const columnStyle = [{ gap }, isSideBySide && styles.half];
   return (
-    <View style={isSideBySide ? styles.row : styles.column}>
+    <View style={[{ gap }, isSideBySide && styles.row]}>
       <View style={columnStyle}>{start}</View>
       <View style={columnStyle}>{end}</View>
     </View>
@@ -15,7 +15,6 @@ export function Columns({ start, end }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: 16 },
-  column: { gap: 12 },
+  row: { flexDirection: 'row' },
   half: { flex: 1 },
 });

@@ -54,8 +54,10 @@ export function VesselSheet({ licence, vessel, onClose }) {
     >
       <TextField name="name" label={t('admin.vessels.name')} autoCapitalize="words" />
       <CodeField name="mark" label={t('admin.vessels.mark')} />
-      <CodeField
+      <TextField
         name="trackerId"
+        autoCapitalize="none"
+        autoCorrect={false}
         label={t('admin.vessels.trackerId')}
         hint={t('admin.vessels.trackerHint')}
       />

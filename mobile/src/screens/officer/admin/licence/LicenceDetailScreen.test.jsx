@@ -88,6 +88,14 @@ describe('set-up', () => {
     expect(listBodies()).toEqual([{ primaryLicenceId: 'licence-2' }]);
   });
 
+  test('a primary licence with no symbol is not complete', async () => {
+    const setup = { primaryLicence: { ...PRIMARY_LICENCE, symbols: [] } };
+
+    await renderLicence(buildLicenceDetail({ symbols: [], setup }));
+
+    expect(await screen.findByRole('button', { name: 'Choose symbols' })).toBeOnTheScreen();
+  });
+
   test('the first boat is the primary one', async () => {
     const setup = { primaryLicence: { ...PRIMARY_LICENCE, primaryVesselId: null } };
     const licence = buildLicenceDetail({ vessels: [], setup });
@@ -163,6 +171,17 @@ describe('quota', () => {
     await typeText('Amount in kg', weightText);
     await typeText('Reason', 'Leased out');
   }
+
+  test('an ended season is listed only on request', async () => {
+    const quotaUnits = [buildQuotaUnit({ season: '2019-20', endsOn: '2020-06-30' })];
+    await renderLicence(buildLicenceDetail({ quotaUnits }));
+    await screen.findByText('Show earlier seasons');
+    expect(screen.queryByText('2019-20')).toBeNull();
+
+    await press('Show earlier seasons');
+
+    expect(screen.getByText('2019-20')).toBeOnTheScreen();
+  });
 
   test('an allocation names the chosen season', async () => {
     const listBodies = await renderAccepting('POST /officer/quota');

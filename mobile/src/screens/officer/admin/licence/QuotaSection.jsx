@@ -2,12 +2,16 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../../components/AppText';
+import { Button } from '../../../../components/Button';
 import { Icon } from '../../../../components/Icon';
 import { QuotaBar } from '../../../../components/QuotaBar';
 import { SpacedRow } from '../../../../components/SpacedRow';
 import { StatusPill } from '../../../../components/StatusPill';
 import { Touchable } from '../../../../components/Touchable';
+import { listUnendedUnits } from '../../../../domain/admin/licences';
 import { formatKg } from '../../../../domain/numbers';
+import { toBrisbaneDate } from '../../../../domain/time';
+import { useRuntime } from '../../../../hooks/useRuntime';
 import { AdjustmentSheet } from '../forms/AdjustmentSheet';
 import { AllocationSheet } from '../forms/AllocationSheet';
 import { LicenceSection } from './LicenceSection';
@@ -53,6 +57,9 @@ export function QuotaSection({ licence }) {
   const { t } = useTranslation();
   const [isAllocating, setIsAllocating] = useState(false);
   const [adjustedUnitId, setAdjustedUnitId] = useState(null);
+  const [isShowingAll, setIsShowingAll] = useState(false);
+  const today = toBrisbaneDate(useRuntime().clock.getNowMs());
+  const units = isShowingAll ? licence.quotaUnits : listUnendedUnits(licence.quotaUnits, today);
   const adjustedUnit = licence.quotaUnits.find((unit) => unit.id === adjustedUnitId);
   return (
     <>
@@ -61,9 +68,17 @@ export function QuotaSection({ licence }) {
         emptyText={t('admin.quota.empty')}
         action={{ icon: 'add', label: t('admin.quota.add'), onPress: () => setIsAllocating(true) }}
       >
-        {licence.quotaUnits.map((unit) => (
+        {units.map((unit) => (
           <QuotaRow key={unit.id} unit={unit} onPress={() => setAdjustedUnitId(unit.id)} />
         ))}
+        {units.length < licence.quotaUnits.length && (
+          <Button
+            variant="link"
+            icon="chevron-down"
+            label={t('admin.quota.showEarlier')}
+            onPress={() => setIsShowingAll(true)}
+          />
+        )}
       </LicenceSection>
       {isAllocating && <AllocationSheet licence={licence} onClose={() => setIsAllocating(false)} />}
       {adjustedUnit && (

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../../components/AppText';
+import { Banner } from '../../../../components/Banner';
 import { Button } from '../../../../components/Button';
 import { Card } from '../../../../components/Card';
 import { Icon } from '../../../../components/Icon';
@@ -12,6 +13,7 @@ import { listSetupSteps } from '../../../../domain/admin/licences';
 import { MIN_TOUCH_SIZE, useTheme } from '../../../../theme';
 import { AllocationSheet } from '../forms/AllocationSheet';
 import { AssociationSheet } from '../forms/AssociationSheet';
+import { SymbolsSheet } from '../forms/LicenceSheets';
 import { VesselSheet } from '../forms/VesselSheet';
 
 /** The steps that issue a licence, with its type. The other steps open a sheet. */
@@ -44,6 +46,7 @@ function StepLine({ step, isNext }) {
 
 function StepSheet({ stepName, setup, onClose }) {
   const { fisherLicence, primaryLicence } = setup;
+  if (stepName === 'symbols') return <SymbolsSheet licence={primaryLicence} onClose={onClose} />;
   if (stepName === 'vessel') return <VesselSheet licence={primaryLicence} onClose={onClose} />;
   if (stepName === 'quota') return <AllocationSheet licence={primaryLicence} onClose={onClose} />;
   return (
@@ -55,20 +58,15 @@ function StepSheet({ stepName, setup, onClose }) {
   );
 }
 
-/** What is still missing before the fisher can lodge, with a button for the next step. */
-export function SetupCard({ licence }) {
+function Checklist({ holderUserId, steps, nextStep, onOpenStep }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const navigation = useNavigation();
-  const [openStepName, setOpenStepName] = useState(null);
-  const steps = listSetupSteps(licence.setup);
-  const nextStep = steps.find((step) => !step.isDone);
-  if (!nextStep) return null;
-
   const issuedType = ISSUED_TYPES[nextStep.name];
-  const issueParams = { holderUserId: licence.holderUserId, type: issuedType };
   const startNextStep = () =>
-    issuedType ? navigation.push('IssueLicence', issueParams) : setOpenStepName(nextStep.name);
+    issuedType
+      ? navigation.push('IssueLicence', { holderUserId, type: issuedType })
+      : onOpenStep(nextStep.name);
 
   return (
     <Card style={{ backgroundColor: colors.hero }}>
@@ -97,11 +95,38 @@ export function SetupCard({ licence }) {
         onPress={startNextStep}
       />
       {issuedType && (
-        <Touchable style={styles.link} onPress={() => setOpenStepName('association')}>
+        <Touchable style={styles.link} onPress={() => onOpenStep('association')}>
           <AppText variant="bodyStrong" color="accent">
             {t('admin.setup.linkExisting')}
           </AppText>
         </Touchable>
+      )}
+    </Card>
+  );
+}
+
+/** What the fisher still lacks. Some fisheries have no quota, so that last step is only a note. */
+export function SetupCard({ licence }) {
+  const { t } = useTranslation();
+  const [openStepName, setOpenStepName] = useState(null);
+  const steps = listSetupSteps(licence.setup);
+  const nextStep = steps.find((step) => !step.isDone);
+  if (!nextStep) return null;
+  return (
+    <>
+      {nextStep.name === 'quota' ? (
+        <Banner
+          title={t('admin.setup.steps.quota.title')}
+          text={t('admin.setup.steps.quota.hint')}
+          onPress={() => setOpenStepName('quota')}
+        />
+      ) : (
+        <Checklist
+          holderUserId={licence.holderUserId}
+          steps={steps}
+          nextStep={nextStep}
+          onOpenStep={setOpenStepName}
+        />
       )}
       {openStepName && (
         <StepSheet
@@ -110,7 +135,7 @@ export function SetupCard({ licence }) {
           onClose={() => setOpenStepName(null)}
         />
       )}
-    </Card>
+    </>
   );
 }
 
