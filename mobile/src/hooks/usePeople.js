@@ -23,17 +23,18 @@ export function usePersonAction(userId, { onSuccess } = {}) {
   });
 }
 
-export function useAddPersonForm({ onAdded }) {
+/** `addedUserId` is set once the form is saved, when leaving it no longer asks to discard it. */
+export function useAddPersonForm() {
   const mutation = useApiMutation({
     send: (api, values) => api.post(PATH, values),
     topics: [TOPIC],
-    onSuccess: onAdded,
   });
-  return useRequestForm({
+  const requestForm = useRequestForm({
     schema: personSchema,
     initialValues: { role: 'fisher', displayName: '', email: '' },
     send: mutation.mutateAsync,
   });
+  return { requestForm, addedUserId: requestForm.hasUnsavedChanges ? null : mutation.data?.id };
 }
 
 export function useEditPersonForm(person, { onSaved }) {

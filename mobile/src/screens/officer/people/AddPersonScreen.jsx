@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ChoiceField } from '../../../components/form/ChoiceField';
@@ -25,9 +26,11 @@ function RoleField() {
 
 export function AddPersonScreen({ navigation }) {
   const { t } = useTranslation();
-  const requestForm = useAddPersonForm({
-    onAdded: (person) => navigation.replace('Person', { userId: person.id }),
-  });
+  const { requestForm, addedUserId } = useAddPersonForm();
+  useEffect(() => {
+    if (addedUserId) navigation.replace('Person', { userId: addedUserId });
+  }, [addedUserId, navigation]);
+
   return (
     <RequestFormScreen
       title={t('people.add.title')}
