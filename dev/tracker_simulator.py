@@ -123,7 +123,9 @@ async def run_simulator(arguments: argparse.Namespace) -> None:
                     (await client.post("/tracker/pings", json=batch)).raise_for_status()
                 is_first_batch = False
             except httpx.HTTPError as error:
-                print(f"POST /tracker/pings failed and will be retried: {error!r}", flush=True)
+                is_api_starting = is_first_batch and isinstance(error, httpx.ConnectError)
+                if not is_api_starting:
+                    print(f"POST /tracker/pings failed and will be retried: {error!r}", flush=True)
             await asyncio.sleep(POLL_INTERVAL_SECONDS)
 
 

@@ -2,6 +2,7 @@
 
 from dataclasses import dataclass
 from datetime import datetime, timedelta
+from uuid import UUID
 
 from sqlalchemy import and_, func, select
 from sqlalchemy.dialects.postgresql import distinct_on
@@ -25,8 +26,11 @@ from landfall.services.tracker.status import build_tracker_status
 @dataclass(frozen=True)
 class VesselAtSea:
     vessel: Vessel
-    operation: Operation
-    fisher: User
+    operation_id: UUID
+    depart_at: datetime
+    fishery: str
+    fisher_name: str
+    fisher_email: str
     licence_number: str
     report_interval_minutes: int
     latest_ping: LatestPing | None
@@ -47,8 +51,11 @@ async def list_vessels_at_sea(session: AsyncSession, now: datetime) -> list[Vess
     rows = await session.execute(
         select(
             Vessel,
-            Operation,
-            User,
+            Operation.id,
+            Operation.depart_at,
+            Operation.fishery,
+            User.display_name,
+            User.email,
             Licence.number,
             Fishery.manual_report_interval_minutes,
             LatestPing,
@@ -62,7 +69,11 @@ async def list_vessels_at_sea(session: AsyncSession, now: datetime) -> list[Vess
         .join(Fishery, Fishery.code == Operation.fishery)
         .outerjoin(LatestPing, LatestPing.vessel_id == Vessel.id)
         .outerjoin(TrackerFault, is_open_fault)
-        .where(Operation.status == OperationStatus.ACTIVE, Operation.depart_at <= now)
+        .where(
+            Operation.status == OperationStatus.ACTIVE,
+            Operation.depart_at <= now,
+            Vessel.removed_at.is_(None),
+        )
         .ext(distinct_on(Vessel.id))
         .order_by(Vessel.id, Operation.created_at.desc())
     )
@@ -91,7 +102,7 @@ def build_item(at_sea: VesselAtSea, feed: FeedStatus, now: datetime) -> TrackerB
     due_at = None
     if has_fault and at_sea.vessel.is_primary:
         due_at = get_manual_report_due_at(
-            at_sea.operation.depart_at,
+            at_sea.depart_at,
             at_sea.last_ping_at,
             at_sea.last_report_at,
             timedelta(minutes=at_sea.report_interval_minutes),
@@ -99,9 +110,9 @@ def build_item(at_sea: VesselAtSea, feed: FeedStatus, now: datetime) -> TrackerB
     return TrackerBoardItem(
         **dict(status),
         vessel=VesselSummary.model_validate(at_sea.vessel),
-        operation_id=at_sea.operation.id,
-        fishery=at_sea.operation.fishery,
-        fisher_name=at_sea.fisher.display_name,
+        operation_id=at_sea.operation_id,
+        fishery=at_sea.fishery,
+        fisher_name=at_sea.fisher_name,
         licence_number=at_sea.licence_number,
         fault_opened_at=at_sea.fault_opened_at,
         last_manual_report_at=at_sea.last_report_at,

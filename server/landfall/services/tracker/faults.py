@@ -54,14 +54,14 @@ def open_fault(
     session.add(
         TrackerFault(
             vessel_id=at_sea.vessel.id,
-            operation_id=at_sea.operation.id,
+            operation_id=at_sea.operation_id,
             last_ping_at=at_sea.last_ping_at,
             opened_at=now,
         )
     )
     enqueue_mail(
         session,
-        recipient=at_sea.fisher.email,
+        recipient=at_sea.fisher_email,
         subject=f"The tracker on {at_sea.vessel.name} is not reporting",
         body=build_fault_mail_body(at_sea, contact_phone),
     )
@@ -86,7 +86,7 @@ def build_fault_mail_body(at_sea: VesselAtSea, contact_phone: str) -> str:
             f" Phone Fisheries on {contact_phone}."
         )
     advice = "Check that the tracker has power and a clear view of the sky."
-    return "\n\n".join([f"Hello {at_sea.fisher.display_name},", f"{silence}.", advice, instruction])
+    return "\n\n".join([f"Hello {at_sea.fisher_name},", f"{silence}.", advice, instruction])
 
 
 def format_interval(minutes: int) -> str:

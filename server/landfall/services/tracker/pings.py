@@ -5,8 +5,8 @@ from datetime import datetime, timedelta
 from uuid import UUID
 
 from pydantic import ValidationError
-from sqlalchemy import delete, func, select
-from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy import delete, func, literal, select
+from sqlalchemy.dialects.postgresql import ARRAY, insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from landfall.domain.enums import Topic
@@ -82,11 +82,23 @@ async def get_vessel_ids(session: AsyncSession, tracker_ids: Collection[str]) ->
 async def insert_pings(
     session: AsyncSession, pings: list[Ping], vessel_ids: dict[str, UUID]
 ) -> None:
-    rows = [
-        ping.model_dump(by_alias=False) | {"vessel_id": vessel_ids[ping.tracker_id]}
-        for ping in pings
-    ]
-    await session.execute(insert(TrackerPing).on_conflict_do_nothing(), rows)
+    """Bind one array for each column, so that the whole batch is one statement."""
+    values_by_column = {
+        TrackerPing.vessel_id: [vessel_ids[ping.tracker_id] for ping in pings],
+        TrackerPing.tracker_id: [ping.tracker_id for ping in pings],
+        TrackerPing.at: [ping.at for ping in pings],
+        TrackerPing.lat: [ping.lat for ping in pings],
+        TrackerPing.lon: [ping.lon for ping in pings],
+    }
+    rows = select(
+        *(
+            func.unnest(literal(values, ARRAY(column.type)))
+            for column, values in values_by_column.items()
+        )
+    )
+    await session.execute(
+        insert(TrackerPing).from_select(list(values_by_column), rows).on_conflict_do_nothing()
+    )
 
 
 async def update_latest_pings(
