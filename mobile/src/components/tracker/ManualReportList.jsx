@@ -30,10 +30,9 @@ export function ManualReportList({ reports, emptyText, onOpen }) {
               icon={SUBMISSION_ICONS.manual_position_report}
               title={formatDayAndTime(report.at)}
               subtitle={formatPosition(report)}
+              status={<SubmissionStatePill state={report.state} />}
               onPress={() => onOpen(report.id)}
-            >
-              <SubmissionStatePill state={report.state} />
-            </ListRow>
+            />
           ))}
         </RowCard>
       )}

@@ -35,8 +35,7 @@ async function submitReport({ server }) {
   return server.listBodies('POST /manual-position-reports')[0];
 }
 
-beforeEach(() => jest.useFakeTimers({ advanceTimers: true }));
-afterEach(() => jest.useRealTimers());
+jest.useFakeTimers({ advanceTimers: true });
 
 test('the form takes a fix by itself, and reports it with the time of the fix', async () => {
   const fix = buildFix({ takenAtMs: Date.now() - MS_PER_MINUTE });

@@ -13,7 +13,7 @@ function openTracker(tracker, options) {
 
 const getReportButton = () => screen.getByRole('button', { name: 'Report my position' });
 
-afterEach(() => jest.useRealTimers());
+jest.useFakeTimers({ advanceTimers: true });
 
 test('the tracker ID, last ping and position are shown', async () => {
   await openTracker(buildTracker(184));
@@ -54,7 +54,6 @@ test('an ineligible fisher cannot report', async () => {
 });
 
 test('the status changes as time passes, with no new reply', async () => {
-  jest.useFakeTimers({ advanceTimers: true });
   await openTracker(buildTracker(29));
   await screen.findByText('Reporting');
 
@@ -64,7 +63,6 @@ test('the status changes as time passes, with no new reply', async () => {
 });
 
 test('the status is read again every minute', async () => {
-  jest.useFakeTimers({ advanceTimers: true });
   const app = await openTracker(buildTracker(180));
   app.server.routes[PRIMARY_ROUTE] = () => buildTracker(0);
 
