@@ -10,8 +10,11 @@ function overrideReply(page, backend, path, fields) {
   });
 }
 
-test('statuses', async ({ page, createAccount, logIn, network, captureScreen }) => {
-  await page.clock.install();
+function getPastInstant(minutes) {
+  return new Date(Date.now() - minutes * 60_000).toISOString();
+}
+
+test('statuses', async ({ page, createAccount, logIn, captureScreen }) => {
   await logIn(await createAccount('fisher'));
   await openTracker(page);
   await expect(page.getByText('Reporting', { exact: true })).toBeVisible();
@@ -19,10 +22,15 @@ test('statuses', async ({ page, createAccount, logIn, network, captureScreen }) 
 
   await page.getByRole('radio', { name: 'Dory 1' }).click();
   await captureScreen('tender-not-reporting');
+});
 
-  await page.getByRole('radio', { name: /primary/ }).click();
-  await network.goOffline();
-  await page.clock.fastForward('03:00:00');
+test('old sync', async ({ page, backend, createAccount, logIn, captureScreen }) => {
+  const checkedAt = getPastInstant(180);
+  const pingPeriods = [{ firstAt: getPastInstant(720), lastAt: checkedAt }];
+  const tracker = { checkedAt, lastPingAt: checkedAt, pingPeriods };
+  await overrideReply(page, backend, '/tracker/*', tracker);
+  await logIn(await createAccount('fisher'));
+  await openTracker(page);
   await expect(page.getByText('Can’t check', { exact: true })).toBeVisible();
   await captureScreen('cannot-check');
 });
@@ -94,7 +102,7 @@ test('officer board', async ({ page, backend, seededAccounts, logIn, captureScre
   await expect(page.getByText('Tracker ID')).toBeVisible();
   await captureScreen('board-vessel');
 
-  const outageStartedAt = new Date(Date.now() - 45 * 60_000).toISOString();
+  const outageStartedAt = getPastInstant(45);
   await overrideReply(page, backend, '/officer/trackers', { feedState: 'outage', outageStartedAt });
   await page.reload();
   await page.getByRole('tab', { name: 'Trackers' }).click();

@@ -2,6 +2,7 @@ from datetime import datetime
 
 from landfall.domain.time import get_now
 from landfall.models.submissions import Submission
+from tests.support.factories import save_records
 from tests.support.tracker import (
     build_manual_report,
     build_ping,
@@ -43,6 +44,19 @@ async def test_report_for_a_tender_is_refused(fisher, fisher_client):
     response = await post_report(fisher_client, fisher.tender)
 
     assert (response.status_code, response.json()["code"]) == (422, "not_primary_vessel")
+
+
+async def test_report_made_before_the_primary_vessel_changed_is_received(
+    session, fisher, fisher_client
+):
+    fisher.vessel.is_primary = False
+    fisher.vessel.primary_until = get_now()
+    await save_records(session, fisher.vessel)
+    at = format_time_ago(hours=2)
+
+    response = await post_report(fisher_client, fisher.vessel, at=at, submittedAt=at)
+
+    assert response.status_code == 201
 
 
 async def test_report_for_a_vessel_of_another_licence_is_not_found(other_fisher, fisher_client):

@@ -35,8 +35,8 @@ export function formatCoordinate(decimalDegrees, axis) {
 }
 
 /** Returns degrees and decimal minutes, as in `16° 55.200′ S 145° 46.000′ E`. */
-export function formatPosition({ lat, lon }) {
-  return `${formatCoordinate(lat, 'lat')} ${formatCoordinate(lon, 'lon')}`;
+export function formatPosition({ lat, lon }, separator = ' ') {
+  return [formatCoordinate(lat, 'lat'), formatCoordinate(lon, 'lon')].join(separator);
 }
 
 export function isFixFresh(takenAtMs, nowMs) {

@@ -42,6 +42,7 @@ function CoordinateRow({ axis, parts, hasError, onChange }) {
           isNumeric
           keyboardType="number-pad"
           aria-label={t('position.degrees', { axisName })}
+          placeholder={t('position.degreesPlaceholder')}
           unit="°"
           maxLength={MAX_PART_LENGTH}
           value={parts.degrees}
@@ -53,6 +54,7 @@ function CoordinateRow({ axis, parts, hasError, onChange }) {
           ref={minutesRef}
           isNumeric
           aria-label={t('position.minutes', { axisName })}
+          placeholder={t('position.minutesPlaceholder')}
           unit="′"
           maxLength={MAX_PART_LENGTH}
           value={parts.minutes}

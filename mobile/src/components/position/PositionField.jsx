@@ -22,6 +22,7 @@ import { PositionWarning } from './PositionWarning';
  * A position from GPS or typed by hand. See `domain/positionValue` for its value and schema.
  * @param {object} props
  * @param {boolean} [props.shouldLocateOnOpen] Fills an empty field from GPS, if that is permitted.
+ *   That saves a draft, so use it together with `shouldReplaceOldFix`.
  * @param {boolean} [props.shouldReplaceOldFix] Takes a new fix when the shown one is too old.
  * @param {(takenAt: string) => void} [props.onPositionTaken] Called with the time of a new fix,
  *   or of the first character typed.

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { formatPosition } from '../../domain/position';
 import { getLastKnownState, isSyncStale, listStripSlots } from '../../domain/tracker';
 import { useTimeText } from '../../hooks/useTimeText';
+import { useTheme } from '../../theme';
 import { AppText } from '../AppText';
 import { Divider } from '../Divider';
 import { IconTile } from '../IconTile';
@@ -29,6 +30,7 @@ function StatusDetail({ status, tracker, nowMs }) {
 export function TrackerSummary({ trackerId, status, tracker, reports, nowMs }) {
   const { t } = useTranslation();
   const { formatAge, formatDayAndTime } = useTimeText();
+  const { isLargeText } = useTheme();
   const { tone, icon } = TRACKER_APPEARANCES[status];
   return (
     <>
@@ -54,7 +56,10 @@ export function TrackerSummary({ trackerId, status, tracker, reports, nowMs }) {
                 label={t('tracker.lastPingLabel')}
                 value={formatDayAndTime(tracker.lastPingAt)}
               />
-              <KeyValueRow label={t('position.label')} value={formatPosition(tracker)} />
+              <KeyValueRow
+                label={t('position.label')}
+                value={formatPosition(tracker, isLargeText ? '\n' : ' ')}
+              />
             </>
           )}
           {tracker && (

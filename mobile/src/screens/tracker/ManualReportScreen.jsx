@@ -51,7 +51,7 @@ function ManualReportForm({ vessel }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { tracker, lastReport, restriction, nowMs } = useManualReports(vessel);
-  const title = t('tracker.reportPosition');
+  const title = t('tracker.form.title');
   const flow = useSubmissionForm({
     title,
     initialValues: buildManualReportValues(nowMs),
@@ -106,7 +106,7 @@ export function ManualReportScreen() {
   const { primaryVessel } = useAuthorities();
   if (primaryVessel) return <ManualReportForm vessel={primaryVessel} />;
   return (
-    <Screen title={t('tracker.reportPosition')}>
+    <Screen title={t('tracker.form.title')}>
       <EmptyState
         icon="boat-outline"
         title={t('tracker.form.noPrimaryBoat')}

@@ -11,11 +11,11 @@ export function VesselRow({ item, onPress }) {
   const { formatAge, formatShortTime } = useTimeText();
   useNow();
   const status = item.trackerId === null ? 'no_tracker' : item.state;
-  const appearance = TRACKER_APPEARANCES[status];
+  const pingText = item.lastPingAt
+    ? t('tracker.lastPing', { age: formatAge(item.lastPingAt) })
+    : t('tracker.board.noPing');
   const lines = [
-    item.lastPingAt
-      ? t('tracker.lastPing', { age: formatAge(item.lastPingAt) })
-      : t('tracker.board.noPing'),
+    `${item.vessel.mark} · ${pingText}`,
     item.lastManualReportAt &&
       item.state !== 'reporting' &&
       t('tracker.board.lastReport', { age: formatAge(item.lastManualReportAt) }),
@@ -23,13 +23,13 @@ export function VesselRow({ item, onPress }) {
   ];
   return (
     <ListRow
-      icon="boat-outline"
-      tone={appearance.tone}
-      title={t('tracker.vesselWithMark', item.vessel)}
+      title={item.vessel.name}
       subtitle={lines.filter(Boolean).join('\n')}
+      status={
+        <StatusPill {...TRACKER_APPEARANCES[status]} label={t(`tracker.statuses.${status}`)} />
+      }
       onPress={onPress}
     >
-      <StatusPill {...appearance} label={t(`tracker.statuses.${status}`)} />
       {item.manualReportDueAt && (
         <StatusPill
           tone={item.isOverdue ? 'danger' : 'info'}
