@@ -20,14 +20,22 @@ function useErrorRevalidation(fieldName, remainingKg) {
   }, [fieldName, remainingKg, getFieldState, trigger]);
 }
 
-/** Unlike a `TextField`, it shows no error, as half a line is too narrow for one. */
-function AmountInput({ field, label, ...inputProps }) {
+/** Shows its error only when it has the full width, as half a line is too narrow for one. */
+function AmountInput({ controller: { field, fieldState }, label, ...inputProps }) {
   const { isLargeText } = useTheme();
   const { ref, value, onChange, onBlur } = field;
   return (
     <View style={!isLargeText && styles.cell}>
-      <FormField label={label}>
-        <TextBox ref={ref} isNumeric value={value} onChangeText={onChange} onBlur={onBlur} {...inputProps} />
+      <FormField label={label} error={isLargeText ? fieldState.error : undefined}>
+        <TextBox
+          ref={ref}
+          isNumeric
+          value={value}
+          onChangeText={onChange}
+          onBlur={onBlur}
+          hasError={fieldState.invalid}
+          {...inputProps}
+        />
       </FormField>
     </View>
   );
@@ -57,22 +65,20 @@ export function DisposalLineFields({ name, balance, lineNumber, onRemove }) {
       />
       <View style={[styles.amounts, !isLargeText && styles.row]}>
         <AmountInput
-          field={weight.field}
-          hasError={weight.fieldState.invalid}
+          controller={weight}
           label={t('disposal.weight')}
           aria-label={t('disposal.weightOf', labelValues)}
           unit={t('fields.kg')}
         />
         <AmountInput
-          field={price.field}
-          hasError={price.fieldState.invalid}
+          controller={price}
           label={t('disposal.price')}
           aria-label={t('disposal.priceOf', labelValues)}
           icon="logo-usd"
         />
       </View>
-      <FieldError error={weight.fieldState.error} />
-      <FieldError error={price.fieldState.error} />
+      {!isLargeText && <FieldError error={weight.fieldState.error} />}
+      {!isLargeText && <FieldError error={price.fieldState.error} />}
       <IconButton
         icon="close"
         size={20}

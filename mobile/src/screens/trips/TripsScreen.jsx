@@ -25,7 +25,10 @@ function TripCard({ operation, onPress }) {
   const dateText =
     departDate === lastDate
       ? lastDateText
-      : t('trips.dateRange', { first: formatCalendarDate(departDate, 'd MMM'), last: lastDateText });
+      : t('trips.dateRange', {
+          first: formatCalendarDate(departDate, 'd MMM'),
+          last: lastDateText,
+        });
 
   return (
     <Card onPress={onPress} style={styles.card}>
