@@ -5,9 +5,11 @@ import { choosePhoto, fillTepReport, openSpecies } from './steps/tep';
 import { expect, test } from './support/fixtures';
 
 const PHOTO_PATH = 'mobile/assets/icon.png';
+const PHOTO_WIDTH_PX = 1024;
+const ILLUSTRATION_WIDTH_PX = 1080;
 
-function waitUntilDecoded(image) {
-  return expect.poll(() => image.evaluate((element) => element.naturalWidth)).toBeGreaterThan(0);
+function expectDecodedWidth(image, widthPx) {
+  return expect.poll(() => image.evaluate((element) => element.naturalWidth)).toBe(widthPx);
 }
 
 test('Acceptance check 7: an offline TEP report is queued, received, then view-only', async ({
@@ -53,7 +55,10 @@ test('the guide shows a species with its picture while the API is unreachable', 
   await openSpecies(page, 'plates overlap', 'Hawksbill turtle');
 
   await expect(page.getByText(/Lift by the edges of the shell/)).toBeVisible();
-  await waitUntilDecoded(page.getByRole('img', { name: 'Drawing: Hawksbill turtle' }));
+  await expectDecodedWidth(
+    page.getByRole('img', { name: 'Drawing: Hawksbill turtle' }),
+    ILLUSTRATION_WIDTH_PX,
+  );
 });
 
 test("an officer's photo reaches a fisher's open guide, until it is removed", async ({
@@ -70,7 +75,10 @@ test("an officer's photo reaches a fisher's open guide, until it is removed", as
   await openSpecies(officerPage, 'rockcod', 'Black rockcod');
 
   await choosePhoto(officerPage, PHOTO_PATH);
-  await waitUntilDecoded(page.getByRole('img', { name: 'Photo: Black rockcod' }).last());
+  await expectDecodedWidth(
+    page.getByRole('img', { name: 'Photo: Black rockcod' }).last(),
+    PHOTO_WIDTH_PX,
+  );
 
   await officerPage.getByRole('button', { name: 'Remove photo' }).click();
   await officerPage.getByRole('button', { name: 'Remove', exact: true }).click();

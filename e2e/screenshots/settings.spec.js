@@ -10,6 +10,17 @@ test('authorities', async ({ page, createAccount, logIn, captureScreen }) => {
   await captureScreen('authorities-end');
 });
 
+test('authorities when read-only', async ({ page, createAccount, logIn, captureScreen }) => {
+  const fisher = await createAccount('fisher');
+  const officer = await createAccount('officer');
+  await logIn(fisher);
+  await openMenuItem(page, 'Authorities');
+  const licenceId = fisher.association.fisherLicenceId;
+  await officer.api.post(`/officer/authorities/${licenceId}/suspend`, { reason: 'Unpaid fees' });
+  await expect(page.getByText('Suspended', { exact: true })).toBeVisible();
+  await captureScreen('authorities-read-only');
+});
+
 test('settings, help and about', async ({ page, createAccount, logIn, captureScreen }) => {
   const goBack = () => page.getByRole('button', { name: 'Back', exact: true }).click();
   await logIn(await createAccount('fisher'));

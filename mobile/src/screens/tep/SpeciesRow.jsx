@@ -5,21 +5,14 @@ import { Touchable } from '../../components/Touchable';
 import { useTheme } from '../../theme';
 import { SpeciesPicture } from './SpeciesPicture';
 
-/** A button with a species' thumbnail, a title and a subtitle. `children` go under the text. */
-export function SpeciesRow({
-  species,
-  title = species.commonName,
-  subtitle,
-  icon = 'chevron-forward',
-  children,
-  ...props
-}) {
+/** A button with a species' thumbnail, its name and a subtitle. `children` go under the text. */
+export function SpeciesRow({ species, subtitle, icon = 'chevron-forward', children, ...props }) {
   const { isCompact } = useTheme();
   return (
     <Touchable style={styles.row} {...props}>
       <SpeciesPicture species={species} width={isCompact ? 72 : 96} />
       <View style={styles.text}>
-        <AppText variant="bodyStrong">{title}</AppText>
+        <AppText variant="bodyStrong">{species.commonName}</AppText>
         {Boolean(subtitle) && (
           <AppText variant="secondary" color="textMuted">
             {subtitle}
