@@ -17,6 +17,9 @@ module.exports = {
     bundleIdentifier: APPLICATION_ID,
     buildNumber: String(BUILD_NUMBER),
     supportsTablet: true,
+    infoPlist: {
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+    },
     config: { usesNonExemptEncryption: false },
   },
   android: {
@@ -35,9 +38,13 @@ module.exports = {
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.WRITE_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.ACCESS_WIFI_STATE',
+      'com.google.android.c2dm.permission.RECEIVE',
     ],
   },
   plugins: [
+    // First in the list, so that it runs after the plugins whose changes it removes.
+    './plugins/withoutUnusedIosCapabilities',
     '@sentry/react-native/expo',
     'expo-background-task',
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],

@@ -4,6 +4,7 @@ export const UNSENT_REMINDER_GROUP = 'unsent';
 /** Local notifications in named groups. Changes run one at a time, so they never interleave. */
 export function createReminderScheduler({ notifications, clock, reportError }) {
   let lastChange = Promise.resolve();
+  let hasAskedPermission = false;
 
   function enqueueChange(applyChange) {
     lastChange = lastChange.then(applyChange).catch(reportError);
@@ -15,10 +16,15 @@ export function createReminderScheduler({ notifications, clock, reportError }) {
     await Promise.all(ids.filter((id) => id.startsWith(idPrefix)).map(notifications.cancel));
   }
 
-  /** Asks at most once, at the first moment that there is something to be reminded of. */
+  /**
+   * Asks once a run, when there is first something to be reminded of. `denied` is asked too, as
+   * Android 13 reports it before the first prompt.
+   */
   async function ensurePermission() {
     const permission = await notifications.getPermission();
-    return permission === 'undetermined' ? notifications.requestPermission() : permission;
+    if (hasAskedPermission || ['granted', 'blocked'].includes(permission)) return permission;
+    hasAskedPermission = true;
+    return notifications.requestPermission();
   }
 
   async function replaceGroup(group, reminders) {

@@ -5,7 +5,7 @@ import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import { canCorrect } from '../../domain/operations';
 import { isWaitingToSend } from '../../domain/submissions';
-import { useOutboxItems, useUserScope } from '../../hooks/useRuntime';
+import { useOutboxItems, useRuntime } from '../../hooks/useRuntime';
 import { ArchiveButton } from './ArchiveButton';
 
 /** Returns the route that reopens the form of the failed `item`. */
@@ -17,7 +17,7 @@ export function getResendRoute({ id, form }) {
 export function SubmissionActions({ submission, operation }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { sender } = useUserScope();
+  const { sendOutbox } = useRuntime();
   const { id, state, content, isArchived } = submission;
   const hasUnsentReply = useOutboxItems().some(
     (item) => item.content.submissionId === id && isWaitingToSend(item),
@@ -38,7 +38,7 @@ export function SubmissionActions({ submission, operation }) {
 
   const correctionParams = { kind: content.kind, operationId: operation?.id, supersedesId: id };
   const actions = [
-    state === 'queued' && { key: 'retry', onPress: sender.restart },
+    state === 'queued' && { key: 'retry', onPress: sendOutbox },
     state === 'queried' && {
       key: 'reply',
       onPress: () => navigation.navigate('QueryReply', { submissionId: id }),

@@ -1,17 +1,19 @@
-import { addNetworkStateListener, getNetworkStateAsync } from 'expo-network';
+import { addNetworkStateListener, getNetworkStateAsync, NetworkStateType } from 'expo-network';
 
-// `isInternetReachable` is not used: Android's check can fail on a slow satellite link that works.
+/**
+ * Any network is worth an attempt. On Android, `isConnected` is false for a transport that the
+ * module does not know, and `isInternetReachable` can be false on a slow link that works.
+ */
+function hasNetwork({ type }) {
+  return type !== NetworkStateType.NONE;
+}
+
 export const network = {
-  async getIsConnected() {
-    const { isConnected } = await getNetworkStateAsync();
-    return isConnected !== false;
-  },
+  getIsConnected: async () => hasNetwork(await getNetworkStateAsync()),
 
   /** Calls `listener` on every change, also from one network to another. */
   subscribe(listener) {
-    const subscription = addNetworkStateListener(({ isConnected }) =>
-      listener(isConnected !== false),
-    );
+    const subscription = addNetworkStateListener((state) => listener(hasNetwork(state)));
     return () => subscription.remove();
   },
 };
