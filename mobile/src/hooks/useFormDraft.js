@@ -24,15 +24,32 @@ export function useFormSource(draftKey) {
   return source;
 }
 
+export function areValuesEqual(first, second) {
+  return JSON.stringify(first) === JSON.stringify(second);
+}
+
+/** Returns the values of `draft` that the fisher changed. */
+export function pickChangedValues({ values, changedNames }) {
+  return Object.fromEntries(changedNames.map((name) => [name, values[name]]));
+}
+
 /** Saves `form` as a draft on every change. Returns null, `saved` or `failed`. */
-export function useDraftAutosave(form, draftFields, isEnabled) {
+export function useDraftAutosave({ form, baseValues, draftFields, shouldSave }) {
   const { clock } = useRuntime();
   const { draftStore } = useUserScope();
   const [saveState, setSaveState] = useState(null);
 
   const saveValues = useEffectEvent((values) => {
-    if (!isEnabled()) return;
-    const draft = { ...draftFields, values, updatedAt: toIsoString(clock.getNowMs()) };
+    if (!shouldSave(values)) return;
+    const changedNames = Object.keys(values).filter(
+      (name) => !areValuesEqual(values[name], baseValues[name]),
+    );
+    const draft = {
+      ...draftFields,
+      values,
+      changedNames,
+      updatedAt: toIsoString(clock.getNowMs()),
+    };
     draftStore
       .getState()
       .saveDraft(draft)

@@ -3,7 +3,7 @@ import { useNavigation, useRoute } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { toIsoString, toMs } from '../domain/time';
-import { useDraftAutosave, useFormSource } from './useFormDraft';
+import { areValuesEqual, pickChangedValues, useDraftAutosave, useFormSource } from './useFormDraft';
 import { useRuntime, useUserScope } from './useRuntime';
 
 /**
@@ -13,6 +13,10 @@ import { useRuntime, useUserScope } from './useRuntime';
  * @param {string} [options.operationId]
  * @param {string} [options.draftKey] Tells apart the drafts of one route. Default: `operationId`.
  * @param {object} options.initialValues JSON values. A draft or a resent item overrides them.
+ * @param {(values: object) => boolean} [options.shouldSaveDraft] Lets a form that fills itself in
+ *   wait for the fisher's own input.
+ * @param {boolean} [options.shouldRefreshDraft] A resumed draft takes the current `initialValues`
+ *   for the fields that the fisher did not change, such as "now" or the trip's landing place.
  * @param {(nowMs: number) => import('yup').Schema} options.buildSchema
  * @param {(values: object, nowMs: number) => object[]} options.buildSubmissions Returns
  *   `{ entityType, content }` in sending order. One that only accompanies the form's own
@@ -27,18 +31,20 @@ export function useSubmissionForm(options) {
   const { id, formKey, draft, resentItem } = useFormSource(draftKey);
   const [reviewedSubmissions, setReviewedSubmissions] = useState(null);
   const [hasStorageError, setHasStorageError] = useState(false);
-  const [isDraftResumed, setIsDraftResumed] = useState(Boolean(draft));
+  const [resumedDraft, setResumedDraft] = useState(draft);
   const isQueueingRef = useRef(false);
 
   /** An item that is resent unchanged keeps its time, and is judged at that time. */
   function getSubmissionTimeMs(values) {
-    const isUnchanged = JSON.stringify(values) === JSON.stringify(resentItem?.form.values);
+    const isUnchanged = areValuesEqual(values, resentItem?.form.values);
     return isUnchanged ? toMs(resentItem.submittedAt) : clock.getNowMs();
   }
 
-  const valuesBeforeDraft = resentItem?.form.values ?? initialValues;
+  const [baseValues] = useState(resentItem?.form.values ?? initialValues);
+  const draftValues =
+    draft && options.shouldRefreshDraft ? pickChangedValues(draft) : draft?.values;
   const form = useForm({
-    defaultValues: draft?.values ?? valuesBeforeDraft,
+    defaultValues: { ...baseValues, ...draftValues },
     resolver: (values, ...resolverArguments) =>
       yupResolver(options.buildSchema(getSubmissionTimeMs(values)))(values, ...resolverArguments),
   });
@@ -46,11 +52,12 @@ export function useSubmissionForm(options) {
     routeName: route.name,
     params: { ...route.params, operationId: operationId ?? undefined },
   };
-  const draftState = useDraftAutosave(
+  const draftState = useDraftAutosave({
     form,
-    { id, formKey, title, operationId, ...formRoute },
-    () => !isQueueingRef.current,
-  );
+    baseValues,
+    draftFields: { id, formKey, title, operationId, ...formRoute },
+    shouldSave: (values) => !isQueueingRef.current && (options.shouldSaveDraft?.(values) ?? true),
+  });
 
   function buildItems(validValues) {
     const values = form.getValues();
@@ -97,7 +104,7 @@ export function useSubmissionForm(options) {
     title,
     resentItem,
     draftState,
-    isDraftResumed,
+    resumedDraft,
     hasStorageError,
     /** Null while the fields are shown. */
     reviewedSubmissions,
@@ -107,8 +114,8 @@ export function useSubmissionForm(options) {
     /** Validates again, as a deadline can pass while the review step is open. */
     submit: () => form.handleSubmit(queueItems, returnToErrors)(),
     discardDraft() {
-      form.reset(valuesBeforeDraft);
-      setIsDraftResumed(false);
+      form.reset(baseValues);
+      setResumedDraft(null);
       return deleteDraft();
     },
   };

@@ -9,6 +9,7 @@ import { createStore } from 'zustand';
  * @property {string} routeName With `params`, reopens the form.
  * @property {object} params
  * @property {object} values
+ * @property {string[]} changedNames The values that differ from those the form opened with.
  * @property {string} updatedAt
  */
 

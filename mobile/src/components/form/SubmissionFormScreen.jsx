@@ -2,6 +2,7 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useAuthorities } from '../../hooks/useAuthorities';
+import { useTimeText } from '../../hooks/useTimeText';
 import { AppText } from '../AppText';
 import { Banner } from '../Banner';
 import { Button } from '../Button';
@@ -43,15 +44,16 @@ function DraftLabel({ draftState }) {
 
 function OpeningNotes({ flow }) {
   const { t } = useTranslation();
+  const { formatAge } = useTimeText();
   return (
     <>
       {flow.resentItem && (
         <Banner tone="danger" title={t('form.refused')} text={flow.resentItem.error} />
       )}
-      {flow.isDraftResumed && (
+      {flow.resumedDraft && (
         <SpacedRow>
           <AppText variant="secondary" color="textMuted">
-            {t('form.draft.resumed')}
+            {t('form.draft.resumed', { age: formatAge(flow.resumedDraft.updatedAt) })}
           </AppText>
           <Button variant="link" label={t('form.draft.discard')} onPress={flow.discardDraft} />
         </SpacedRow>

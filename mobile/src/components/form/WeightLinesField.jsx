@@ -38,7 +38,7 @@ function WeightLine({ name, speciesName, getHint, onRemove, children }) {
           onChangeText={onChange}
           onBlur={onBlur}
           hasError={fieldState.invalid}
-          style={isLargeText ? styles.label : styles.input}
+          style={isLargeText ? styles.wideInput : styles.input}
         />
         <IconButton
           icon="close"
@@ -110,6 +110,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 4 },
   label: { flex: 1, paddingRight: 4 },
   fullWidth: { flexBasis: '100%' },
+  wideInput: { flex: 1 },
   input: { width: 120 },
   removeButton: { marginLeft: -4, marginRight: -14 },
 });

@@ -48,6 +48,7 @@ function AmendingNoticeForm({ title, operation }) {
     title,
     operationId: operation.id,
     initialValues: buildAmendingValues(operation, clock.getNowMs()),
+    shouldRefreshDraft: true,
     buildSchema: buildAmendingSchema,
     buildSubmissions: (values) => [buildAmendingSubmission(operation, values)],
   });

@@ -33,6 +33,7 @@ function QuotaNoticeForm({ title, notice, carriedOver }) {
     // Values that are carried over must not be replaced by an older draft.
     draftKey: [operation.id, kind, supersedesId, carriedOver?.atMs].join('/'),
     initialValues: { ...buildQuotaNoticeValues(notice, clock.getNowMs()), ...carriedOver?.values },
+    shouldRefreshDraft: true,
     buildSchema: (nowMs) => buildQuotaNoticeSchema(notice, nowMs),
     buildSubmissions: (values) => buildQuotaNoticeSubmissions(notice, values),
   });

@@ -27,6 +27,7 @@ function PreTripForm({ title }) {
   const flow = useSubmissionForm({
     title,
     initialValues: buildPreTripValues({ primaryVessel, symbols, nowMs: clock.getNowMs() }),
+    shouldRefreshDraft: true,
     buildSchema: () => preTripSchema,
     buildSubmissions: (values) => [buildPreTripSubmission(values, findSymbol(values.symbol))],
   });

@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { buildOperationReply } from '../../../test/builders';
 import { press, renderApp, typeText } from '../../../test/renderApp';
+import { MS_PER_DAY } from '../../domain/time';
 
 const route = ['PreTripNotice'];
 
@@ -85,4 +86,15 @@ test('a draft survives a restart', async () => {
   await app.navigate(...route);
 
   expect(screen.getByLabelText('People on board, including you')).toHaveDisplayValue('7');
+});
+
+test('a draft that is resumed days later departs now, not when it was started', async () => {
+  const app = await renderApp({ route });
+  await typeText('People on board, including you', '7');
+  await app.restart();
+  jest.spyOn(app.runtime.clock, 'getNowMs').mockReturnValue(Date.now() + 5 * MS_PER_DAY);
+
+  await app.navigate(...route);
+
+  expect(screen.getByRole('button', { name: /^Leaving: Today/ })).toBeOnTheScreen();
 });
