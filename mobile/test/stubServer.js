@@ -33,7 +33,8 @@ export function createStubServer(routes) {
     listBodies: (route) =>
       server.requests.filter((request) => request.route === route).map(({ body }) => body),
 
-    async adapter({ method, url, params, data, headers }) {
+    async adapter(config) {
+      const { method, url, params, data, headers } = config;
       const route = `${method.toUpperCase()} ${url}`;
       const body = typeof data === 'string' ? JSON.parse(data) : data;
       const request = { route, params, body, headers };
@@ -43,7 +44,7 @@ export function createStubServer(routes) {
       const reply = typeof handler === 'function' ? await handler(request) : handler;
       const response = reply instanceof StubResponse ? reply : new StubResponse(200, reply);
       const serverTime = new Date(Date.now() + server.clockOffsetMs).toISOString();
-      return { ...response, headers: response.headers ?? { 'x-server-time': serverTime } };
+      return { ...response, config, headers: response.headers ?? { 'x-server-time': serverTime } };
     },
   };
   return server;

@@ -3,11 +3,14 @@ import { AppText } from './AppText';
 import { Button } from './Button';
 import { Sheet } from './Sheet';
 
-/** Asks before an action that is hard to undo. `children` go between the message and the buttons. */
-export function ConfirmSheet({
-  title,
+/**
+ * A question and its two buttons, with `children` between them. An open sheet shows this in place
+ * of its content, because iOS cannot close two stacked sheets at once.
+ */
+export function Confirmation({
   message,
   confirmLabel,
+  confirmVariant = 'danger',
   isLoading,
   onConfirm,
   onClose,
@@ -15,11 +18,25 @@ export function ConfirmSheet({
 }) {
   const { t } = useTranslation();
   return (
-    <Sheet title={title} onClose={onClose}>
+    <>
       <AppText color="textMuted">{message}</AppText>
       {children}
-      <Button variant="danger" label={confirmLabel} isLoading={isLoading} onPress={onConfirm} />
+      <Button
+        variant={confirmVariant}
+        label={confirmLabel}
+        isLoading={isLoading}
+        onPress={onConfirm}
+      />
       <Button variant="outline" label={t('common.cancel')} onPress={onClose} />
+    </>
+  );
+}
+
+/** Asks before an action that is hard to undo. */
+export function ConfirmSheet({ title, ...confirmationProps }) {
+  return (
+    <Sheet title={title} onClose={confirmationProps.onClose}>
+      <Confirmation {...confirmationProps} />
     </Sheet>
   );
 }

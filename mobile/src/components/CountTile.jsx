@@ -10,6 +10,7 @@ export function CountTile({ tone, count, label, isSelected, onPress }) {
   return (
     <Touchable
       onPress={onPress}
+      accessibilityState={{ selected: isSelected }}
       style={[
         styles.tile,
         isCompact && styles.compactTile,

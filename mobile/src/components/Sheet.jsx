@@ -20,6 +20,7 @@ export function Sheet({ title, onClose, isFullHeight = false, children }) {
       transparent
       statusBarTranslucent
       navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
       animationType="fade"
       aria-label={title}
       onRequestClose={onClose}

@@ -12,7 +12,7 @@ import {
 import { useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ApiError } from '../services/api/client';
-import { useServices, useUserScope } from './useRuntime';
+import { useConnection, useServices, useUserScope } from './useRuntime';
 
 function useReadOptions({ topic, path, params = {}, isPersisted = false, ...options }) {
   const { api, sender } = useUserScope();
@@ -36,10 +36,12 @@ export function useApiQuery(read) {
 
 /** Reads a paged list, and returns `{ query, items }`. */
 export function useApiList(read) {
+  const { isConnected } = useConnection();
   const query = useInfiniteQuery({
     initialPageParam: null,
     getNextPageParam: (page) => page.nextCursor,
-    placeholderData: keepPreviousData,
+    // Offline, the previous rows would pass for the result of a new search.
+    placeholderData: isConnected ? keepPreviousData : undefined,
     ...useReadOptions(read),
   });
   const items = useMemo(() => query.data?.pages.flatMap((page) => page.items) ?? [], [query.data]);

@@ -1,4 +1,5 @@
 import { createStore } from 'zustand';
+import { getRetryDelayMs } from '../domain/outboxOrder';
 import { isReceived } from '../domain/submissions';
 import { toMs } from '../domain/time';
 
@@ -69,8 +70,12 @@ export async function openOutboxStore(records, userId, reportError) {
 
       markSending: (id) => showItems([{ ...findItem(id), state: 'sending' }]),
 
-      markForRetry: (id, attemptCount, retryAtMs) =>
-        showItems([{ ...findItem(id), state: 'queued', attemptCount, retryAtMs }]),
+      markForRetry(id) {
+        const item = findItem(id);
+        const attemptCount = (item.attemptCount ?? 0) + 1;
+        const retryAtMs = Date.now() + getRetryDelayMs(attemptCount);
+        showItems([{ ...item, state: 'queued', attemptCount, retryAtMs }]);
+      },
 
       markReceived(id, receipt) {
         const { form, ...item } = findItem(id);

@@ -8,7 +8,7 @@ import {
 } from '../../test/outboxDriver';
 import { buildCaptivePortalPage, buildRefusal, dropConnection } from '../../test/stubServer';
 import { acceptSubmission, createTestRuntime } from '../../test/testRuntime';
-import { MS_PER_DAY, MS_PER_MINUTE, MS_PER_SECOND } from '../domain/time';
+import { MS_PER_DAY, MS_PER_HOUR, MS_PER_MINUTE, MS_PER_SECOND } from '../domain/time';
 
 const NOTICE_ROUTE = 'POST /quota-notices';
 
@@ -180,4 +180,31 @@ test('archiving a failed pre-trip notice keeps its trip’s items, and sends non
     { state: 'failed', isArchived: true },
     { state: 'queued', isArchived: true },
   ]);
+});
+
+test('a reconnection during the last attempt starts the retries again', async () => {
+  const { runtime, services, server } = await startWithNoticeReply(dropConnection);
+  await submitItems(runtime, buildItem('a'));
+  await jest.advanceTimersByTimeAsync(5 * MS_PER_MINUTE);
+  server.routes[NOTICE_ROUTE] = () => {
+    server.routes[NOTICE_ROUTE] = acceptSubmission;
+    services.network.setIsConnected(true);
+    dropConnection();
+  };
+
+  await jest.advanceTimersByTimeAsync(MS_PER_DAY);
+
+  expect(listStates(runtime)).toEqual(['received']);
+});
+
+test('a reply that is read hours after its request does not set the clock', async () => {
+  const { runtime, server } = await startWithNoticeReply((request) => {
+    jest.setSystemTime(Date.now() + 3 * MS_PER_HOUR);
+    return acceptSubmission(request);
+  });
+  server.clockOffsetMs = -3 * MS_PER_HOUR;
+
+  await submitItems(runtime, buildItem('a'));
+
+  expect(runtime.clock.getNowMs()).toBe(Date.now());
 });

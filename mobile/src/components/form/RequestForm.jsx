@@ -4,7 +4,7 @@ import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../Banner';
 import { Button } from '../Button';
-import { ConfirmSheet } from '../ConfirmSheet';
+import { Confirmation, ConfirmSheet } from '../ConfirmSheet';
 import { Screen } from '../Screen';
 import { Sheet } from '../Sheet';
 
@@ -23,22 +23,20 @@ function SubmitSection({ requestForm, submitLabel, submitVariant }) {
   );
 }
 
-function DiscardSheet(sheetProps) {
+function useDiscardText() {
   const { t } = useTranslation();
-  return (
-    <ConfirmSheet
-      title={t('common.discard.title')}
-      message={t('common.discard.message')}
-      confirmLabel={t('common.discard.confirm')}
-      {...sheetProps}
-    />
-  );
+  return {
+    title: t('common.discard.title'),
+    message: t('common.discard.message'),
+    confirmLabel: t('common.discard.confirm'),
+  };
 }
 
 /** The screen of a `useRequestForm`. It asks before typed text is lost. */
 export function RequestFormScreen({ title, children, ...submitProps }) {
   const { form, hasUnsavedChanges } = submitProps.requestForm;
   const navigation = useNavigation();
+  const discardText = useDiscardText();
   const [leaveAction, setLeaveAction] = useState(null);
   usePreventRemove(hasUnsavedChanges, ({ data }) => setLeaveAction(data.action));
   return (
@@ -47,7 +45,8 @@ export function RequestFormScreen({ title, children, ...submitProps }) {
         {children}
       </Screen>
       {leaveAction && (
-        <DiscardSheet
+        <ConfirmSheet
+          {...discardText}
           onConfirm={() => navigation.dispatch(leaveAction)}
           onClose={() => setLeaveAction(null)}
         />
@@ -56,20 +55,38 @@ export function RequestFormScreen({ title, children, ...submitProps }) {
   );
 }
 
-/** The sheet of a short `useRequestForm`. It asks before closing, unless `isSafeToClose`. */
-export function RequestFormSheet({ title, onClose, isSafeToClose, children, ...submitProps }) {
+/**
+ * The sheet of a short `useRequestForm`. It asks before closing, unless `isSafeToClose`.
+ * `confirmation`, the props of a `ConfirmSheet`, replaces the form while it is set.
+ */
+export function RequestFormSheet({
+  title,
+  onClose,
+  isSafeToClose,
+  confirmation,
+  children,
+  ...submitProps
+}) {
   const { form, hasUnsavedChanges } = submitProps.requestForm;
-  const [isConfirming, setIsConfirming] = useState(false);
+  const discardText = useDiscardText();
+  const [isDiscarding, setIsDiscarding] = useState(false);
+  const question = isDiscarding
+    ? { ...discardText, onConfirm: onClose, onClose: () => setIsDiscarding(false) }
+    : confirmation;
+  const closeForm = hasUnsavedChanges && !isSafeToClose ? () => setIsDiscarding(true) : onClose;
   return (
     <FormProvider {...form}>
       <Sheet
-        title={title}
-        onClose={hasUnsavedChanges && !isSafeToClose ? () => setIsConfirming(true) : onClose}
+        title={question ? question.title : title}
+        onClose={question ? question.onClose : closeForm}
       >
-        {children}
-        <SubmitSection {...submitProps} />
-        {isConfirming && (
-          <DiscardSheet onConfirm={onClose} onClose={() => setIsConfirming(false)} />
+        {question ? (
+          <Confirmation {...question} />
+        ) : (
+          <>
+            {children}
+            <SubmitSection {...submitProps} />
+          </>
         )}
       </Sheet>
     </FormProvider>

@@ -5,6 +5,7 @@
 import { formatAud, formatKg, formatNumber } from '../../domain/numbers';
 import { formatPosition } from '../../domain/position';
 import { sumLineWeights } from '../../domain/submissions';
+import { capitalize } from '../../domain/text';
 import { formatCalendarDate } from '../../domain/time';
 
 function describePreTripNotice(content, { t, reference, formatTime }) {
@@ -80,7 +81,7 @@ function describeEffortDay(content, { t, reference }) {
         [t('submission.labels.date'), formatCalendarDate(content.date, 'EEE d MMM yyyy')],
         [t('submission.noFishing'), content.noFishingReason],
         [t('submission.labels.position'), Number.isFinite(content.lat) && formatPosition(content)],
-        [t('submission.labels.gear'), content.gear],
+        [t('submission.labels.gear'), content.gear && capitalize(content.gear)],
         [t('submission.labels.effort'), effortText],
       ],
       lines.map(({ species, count, weightKg }) => [

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { CORAL_TROUT, getTimeFromNow } from '../../../test/builders';
 import { pickTime, press, renderApp, typeText } from '../../../test/renderApp';
 import { buildLoggedTrip, buildWeighedTrip, submitNotice } from '../../../test/trips';
@@ -170,6 +170,31 @@ describe('reminders', () => {
     await app.setIsConnected(true);
 
     await waitFor(() => expect(listReminderTitles(app)).toEqual([]));
+  });
+
+  test('warn of an emergency notice that is still unsent', async () => {
+    const app = await openForm('emergency');
+    await app.setIsConnected(false);
+    await press('Engine trouble', 'radio');
+
+    await submitNotice();
+
+    await waitFor(() => expect(listReminderTitles(app)).toEqual(['Emergency notice not sent']));
+  });
+
+  test('open the form of their own trip, over another trip’s form', async () => {
+    const [dueTrip, landedTrip] = [buildLoggedTrip(), buildWeighedTrip(50).operation];
+    const { services, server } = await renderApp({
+      operations: [dueTrip, landedTrip],
+      route: ['QuotaNotice', { kind: 'weight', operationId: landedTrip.id }],
+    });
+
+    await act(async () => services.notifications.tap(`prior/${dueTrip.id}/15`));
+    await submitNotice();
+
+    expect(server.listBodies(NOTICE_ROUTE)).toMatchObject([
+      { kind: 'prior', operationId: dueTrip.id },
+    ]);
   });
 
   test('being denied does not stop a notice', async () => {

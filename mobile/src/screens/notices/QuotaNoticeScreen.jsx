@@ -71,6 +71,8 @@ export function QuotaNoticeScreen({ route }) {
   const title = t(supersedesId ? `notices.correct.${kind}` : `submission.kinds.${kind}`);
   return (
     <OperationGate
+      // A tapped reminder changes the parameters of an open form, which must then start anew.
+      key={JSON.stringify(route.params)}
       title={title}
       statuses={STATUSES_BY_KIND[kind]}
       unavailableHint={t(`notices.unavailable.${kind}`)}

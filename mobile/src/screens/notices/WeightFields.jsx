@@ -41,7 +41,8 @@ function CorrectionReasonField({ notice }) {
 export function WeightFields({ notice }) {
   const { t } = useTranslation();
   const isNilCatch = useWatch({ name: 'nilCatch' });
-  const canBeNil = notice.operation.status === 'active' || Boolean(notice.supersedesId);
+  const canBeNil =
+    isNilCatch || notice.operation.status === 'active' || Boolean(notice.supersedesId);
   return (
     <>
       {!isNilCatch && <NoticeLinesField notice={notice} />}

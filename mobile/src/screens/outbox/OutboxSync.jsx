@@ -1,8 +1,8 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { getDeliveryDeadlineMs } from '../../domain/deadlines';
+import { getDeliveryDeadlineMs, getUnsentReminderMs } from '../../domain/deadlines';
 import { getSubmissionKind, isUnsent } from '../../domain/submissions';
-import { formatClockTime, MS_PER_DAY, MS_PER_MINUTE } from '../../domain/time';
+import { formatClockTime, MS_PER_DAY } from '../../domain/time';
 import { useOperations } from '../../hooks/useOperations';
 import { useQuota } from '../../hooks/useQuota';
 import { useReminders } from '../../hooks/useReminders';
@@ -10,23 +10,29 @@ import { useRuntime, useUserScope } from '../../hooks/useRuntime';
 import { useSubmissions } from '../../hooks/useSubmissions';
 import { UNSENT_REMINDER_GROUP } from '../../services/reminders';
 
-const REMINDER_LEAD_TIME_MS = 15 * MS_PER_MINUTE;
-
 function useUnsentReminders(submissions) {
   const { t } = useTranslation();
+  const nowMs = useRuntime().clock.getNowMs();
+
+  function buildReminder(submission) {
+    const atMs = getUnsentReminderMs(submission);
+    const deadlineMs = getDeliveryDeadlineMs(submission);
+    return {
+      id: submission.id,
+      atMs,
+      title: t('outbox.reminder.title', {
+        title: t(`submission.kinds.${getSubmissionKind(submission)}`),
+      }),
+      body: t(deadlineMs > atMs ? 'outbox.reminder.body' : 'outbox.reminder.overdueBody', {
+        deadline: formatClockTime(deadlineMs),
+      }),
+      route: { name: 'SubmissionDetail', params: { submissionId: submission.id } },
+    };
+  }
+
   const reminders = submissions
-    .filter((submission) => isUnsent(submission) && getDeliveryDeadlineMs(submission) !== null)
-    .map((submission) => {
-      const deadlineMs = getDeliveryDeadlineMs(submission);
-      const title = t(`submission.kinds.${getSubmissionKind(submission)}`);
-      return {
-        id: submission.id,
-        atMs: deadlineMs - REMINDER_LEAD_TIME_MS,
-        title: t('outbox.reminder.title', { title }),
-        body: t('outbox.reminder.body', { deadline: formatClockTime(deadlineMs) }),
-        route: { name: 'SubmissionDetail', params: { submissionId: submission.id } },
-      };
-    });
+    .filter((submission) => isUnsent(submission) && getUnsentReminderMs(submission) > nowMs)
+    .map(buildReminder);
   useReminders(UNSENT_REMINDER_GROUP, reminders);
 }
 

@@ -33,16 +33,18 @@ export function createApiClient({ services, clock, token, onUnauthorized }) {
     validateStatus: () => true,
   });
 
-  function readReply({ status, headers, data }) {
+  function readReply({ status, headers, data, config }) {
     const serverTime = headers['x-server-time'];
     // A captive portal or a proxy's error page has no such header.
     if (!serverTime) throw new ApiError(null);
-    clock.recordServerTime(serverTime);
+    // A reply that is read after the app was suspended carries a time that is long past.
+    if (Date.now() - config.sentAtMs <= REQUEST_TIMEOUT_MS) clock.recordServerTime(serverTime);
     if (status === 401) onUnauthorized?.();
     if (status >= 400) throw new ApiError(status, data);
     return data;
   }
 
+  client.interceptors.request.use((config) => ({ ...config, sentAtMs: Date.now() }));
   client.interceptors.response.use(readReply, () => Promise.reject(new ApiError(null)));
   return client;
 }

@@ -1,4 +1,4 @@
-import { getRetryDelayMs, listSendableItems } from '../../domain/outboxOrder';
+import { listSendableItems } from '../../domain/outboxOrder';
 
 /**
  * Sends outbox items one at a time, oldest first.
@@ -34,8 +34,7 @@ export function createSender({ outboxStore, postItem, getIsConnected, onReceived
       if (error.isRefusal) {
         await markFailed(item.id, error.userMessage);
       } else {
-        const attemptCount = (item.attemptCount ?? 0) + 1;
-        markForRetry(item.id, attemptCount, Date.now() + getRetryDelayMs(attemptCount));
+        markForRetry(item.id);
       }
       return false;
     }
