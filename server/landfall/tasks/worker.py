@@ -24,7 +24,12 @@ SessionFactory = async_sessionmaker[AsyncSession]
 settings = WorkerSettings()
 app = Celery("landfall", broker=settings.redis_url)
 app.conf.update(
-    broker_transport_options={"global_keyprefix": settings.redis_key_prefix},
+    broker_transport_options={
+        "global_keyprefix": settings.redis_key_prefix,
+        # With emulation, kombu stops the worker if Redis is lost while a task is prefetched.
+        # A lost task needs no redelivery.
+        "ack_emulation": False,
+    },
     # The schedule holds only short intervals, so it needs no state file.
     beat_scheduler="celery.beat:Scheduler",
 )
