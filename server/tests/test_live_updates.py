@@ -7,6 +7,12 @@ from websockets.exceptions import ConnectionClosed
 
 from landfall.domain.enums import Topic
 from landfall.services.changes import publish_change
+from tests.support.accounts import (
+    build_client_at_new_source,
+    list_mailed_codes,
+    post_code,
+    post_reset_request,
+)
 from tests.support.factories import create_colleague
 from tests.support.live_server import receive_topics, serve_app, subscribe
 from tests.support.notices import start_operation
@@ -101,3 +107,21 @@ async def test_clients_refetch_everything_after_the_listener_reconnects(
         )
 
         assert set(await receive_topics(websocket)) == set(Topic)
+
+
+async def test_deactivation_closes_the_socket(address, officer_client, fisher, fisher_client):
+    async with subscribe(address, fisher_client) as websocket:
+        await officer_client.post(f"/officer/users/{fisher.user.id}/deactivate")
+
+        assert await get_close_code(websocket) == 4401
+
+
+async def test_password_reset_closes_the_socket(app, address, session, fisher, fisher_client):
+    client = build_client_at_new_source(app)
+    await post_reset_request(client, fisher.user.email)
+    [code] = await list_mailed_codes(session, fisher.user.email)
+
+    async with subscribe(address, fisher_client) as websocket:
+        await post_code(client, fisher.user.email, code)
+
+        assert await get_close_code(websocket) == 4401

@@ -2,7 +2,8 @@ from datetime import timedelta
 
 import pytest
 
-from landfall.services.passwords import hash_password
+from landfall.services import login
+from landfall.services.passwords import hash_password, verify_password
 from tests.support.accounts import (
     PASSWORD,
     advance_clock,
@@ -10,7 +11,10 @@ from tests.support.accounts import (
     create_user_with_password,
     generate_email,
     is_signed_in,
+    list_mailed_codes,
+    post_code,
     post_login,
+    post_reset_request,
 )
 from tests.support.factories import create_user
 
@@ -18,6 +22,20 @@ from tests.support.factories import create_user
 @pytest.fixture
 def client(app):
     return build_client_at_new_source(app)
+
+
+@pytest.fixture
+def run_during_password_check(monkeypatch):
+    """Return a function that makes the next password check wait for `action`."""
+
+    def set_action(action):
+        async def verify_after_action(password, password_hash):
+            await action()
+            return await verify_password(password, password_hash)
+
+        monkeypatch.setattr(login, "verify_password", verify_after_action)
+
+    return set_action
 
 
 async def test_reply_holds_the_user_the_licences_and_the_association(client, fisher, session):
@@ -75,6 +93,26 @@ async def test_every_refusal_looks_like_an_unknown_email(client, session):
     assert {(response.status_code, response.text) for response in responses} == {
         (401, responses[0].text)
     }
+
+
+async def test_password_that_is_reset_during_its_check_is_refused(
+    client, session, run_during_password_check
+):
+    user = await create_user_with_password(session)
+    await post_reset_request(client, user.email)
+    [code] = await list_mailed_codes(session, user.email)
+    run_during_password_check(lambda: post_code(client, user.email, code))
+
+    assert (await post_login(client, user.email)).status_code == 401
+
+
+async def test_user_who_is_deactivated_during_the_password_check_is_refused(
+    client, session, officer_client, run_during_password_check
+):
+    user = await create_user_with_password(session)
+    run_during_password_check(lambda: officer_client.post(f"/officer/users/{user.id}/deactivate"))
+
+    assert (await post_login(client, user.email)).status_code == 401
 
 
 async def test_session_ends_after_30_days_without_use(fisher_client):

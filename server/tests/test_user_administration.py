@@ -1,3 +1,4 @@
+import asyncio
 from uuid import uuid4
 
 import pytest
@@ -93,11 +94,24 @@ async def test_officer_is_deactivated_while_another_can_sign_in(officer_client, 
 
 async def test_last_officer_who_can_sign_in_is_not_deactivated(session):
     last_officer = await create_user_with_password(session, role=Role.OFFICER)
-    # Never committed, since other tests share these rows.
     await session.execute(update(User).where(User.id != last_officer.id).values(password_hash=None))
 
     with pytest.raises(ConflictError, match="only officer"):
         await deactivate_user(session, last_officer.id, last_officer.id)
+
+
+async def test_last_two_officers_cannot_deactivate_each_other_at_once(session, create_client):
+    await session.execute(update(User).filter_by(role=Role.OFFICER).values(password_hash=None))
+    first = await create_user_with_password(session, role=Role.OFFICER)
+    second = await create_user_with_password(session, role=Role.OFFICER)
+    first_client, second_client = await create_client(first), await create_client(second)
+
+    await asyncio.gather(
+        post_action(first_client, second, "deactivate"),
+        post_action(second_client, first, "deactivate"),
+    )
+
+    assert await is_signed_in(first_client) != await is_signed_in(second_client)
 
 
 async def test_invitation_is_not_resent_once_accepted(officer_client, user):

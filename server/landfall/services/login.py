@@ -18,19 +18,28 @@ async def find_active_user(session: AsyncSession, email: str) -> User | None:
     return await session.scalar(select(User).where(User.email == email, User.is_active))
 
 
+async def lock_user(session: AsyncSession, user: User) -> None:
+    """Read `user` again, and make a password change or deactivation wait for this transaction."""
+    await session.refresh(user, with_for_update={"key_share": True})
+
+
 async def verify_password_attempt(
-    session: AsyncSession, attempt: Attempt, password: str, password_hash: str | None
+    session: AsyncSession, attempt: Attempt, password: str, user: User | None
 ) -> bool:
-    """Return whether `password` is right, and count the attempt if it is not."""
+    """Lock `user` and return True if `password` is theirs. Count a wrong one as an attempt."""
+    password_hash = user.password_hash if user else None
     await enforce_rate_limit(session, attempt)
     # Returns the connection to the pool for the duration of the hash.
     await session.commit()
     is_correct = await verify_password(password, password_hash)
     # Checked again, since parallel guesses all pass the first check before any is counted.
     await enforce_rate_limit(session, attempt)
-    if not is_correct:
+    if user is None or not is_correct:
         await count_attempt(session, attempt)
-    return is_correct
+        return False
+    # A reset or a deactivation may have committed during the hash.
+    await lock_user(session, user)
+    return user.is_active and user.password_hash == password_hash
 
 
 async def log_in(
@@ -38,8 +47,7 @@ async def log_in(
 ) -> LoginReply:
     user = await find_active_user(session, body.email)
     attempt = Attempt(LimitedAction.LOGIN, body.email, source)
-    password_hash = user.password_hash if user else None
-    is_correct = await verify_password_attempt(session, attempt, body.password, password_hash)
+    is_correct = await verify_password_attempt(session, attempt, body.password, user)
     if user is None or not is_correct:
         raise AuthenticationError("invalid_credentials", "That email or password is not right.")
     return await start_session(session, user, secret_key)

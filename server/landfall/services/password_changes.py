@@ -9,7 +9,12 @@ from landfall.errors import RuleError
 from landfall.models.accounts import User
 from landfall.schemas.auth import CodeRedemptionBody, LoginReply, PasswordChangeBody
 from landfall.services.account_codes import consume_code, revoke_codes, send_reset_code
-from landfall.services.login import find_active_user, start_session, verify_password_attempt
+from landfall.services.login import (
+    find_active_user,
+    lock_user,
+    start_session,
+    verify_password_attempt,
+)
 from landfall.services.passwords import hash_password
 from landfall.services.rate_limits import Attempt, count_attempt, enforce_rate_limit
 from landfall.services.sessions import Principal, revoke_user_sessions
@@ -41,6 +46,9 @@ async def redeem_code(
     attempt = Attempt(LimitedAction.CODE_REDEMPTION, body.email, source)
     await enforce_rate_limit(session, attempt)
     user = await find_active_user(session, body.email)
+    if user is not None:
+        # Before the code's row: a deactivation locks the two in that order.
+        await lock_user(session, user)
     is_code_valid = await consume_code(session, body.code, user.id if user else None)
     if user is None or not is_code_valid:
         await count_attempt(session, attempt)
@@ -58,9 +66,7 @@ async def change_password(
 ) -> None:
     user = await get_user(session, principal.user_id)
     attempt = Attempt(LimitedAction.PASSWORD_CHANGE, user.email, str(principal.session_id))
-    if not await verify_password_attempt(
-        session, attempt, body.current_password, user.password_hash
-    ):
+    if not await verify_password_attempt(session, attempt, body.current_password, user):
         # Not a 401, which the app takes to mean that the session has ended.
         raise RuleError("wrong_password", "That is not your current password.", "currentPassword")
     await replace_password(session, user, body.new_password, principal.session_id)
