@@ -3,11 +3,14 @@
 from typing import Literal
 
 from pydantic import EmailStr, Field, SecretStr
-from pydantic_settings import BaseSettings
+from pydantic_settings import BaseSettings, SettingsConfigDict
 
 
 class DatabaseSettings(BaseSettings):
     """The subset of settings that migrations and the command line need."""
+
+    # A start-up error is logged, and would otherwise quote the secrets.
+    model_config = SettingsConfigDict(hide_input_in_errors=True)
 
     database_url: str
 
