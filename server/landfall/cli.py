@@ -9,6 +9,7 @@ from getpass import getpass
 from pathlib import Path
 
 from pydantic import ValidationError
+from sqlalchemy.exc import DBAPIError
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from landfall.config import DatabaseSettings
@@ -84,6 +85,10 @@ def main() -> None:
         asyncio.run(arguments.run_command(arguments))
     except ApiError as error:
         sys.exit(f"error: {error.message}")
+    except DBAPIError as error:
+        sys.exit(f"error: {error.orig}")
+    except (OSError, UnicodeDecodeError) as error:
+        sys.exit(f"error: {error}")
     except ValidationError as error:
         # str(error) would print the input values, which include the password.
         lines = [

@@ -1,18 +1,29 @@
+import shutil
 import subprocess
 import sys
-from pathlib import Path
 
+import pytest
+
+from landfall.services.reference import BUNDLED_DATA_DIRECTORY
 from tests.support.accounts import PASSWORD, generate_email, post_login
+from tests.support.jobs import SERVER_DIRECTORY
+
+FISHERY_HEADER = "code,name,manual_report_interval_minutes\n"
 
 
-def run_create_officer(email, password=PASSWORD):
+def run_command(*arguments, standard_input=""):
     return subprocess.run(
-        [sys.executable, "-m", "landfall.cli", "create-officer", "--email", email, "--name", "Jo"],
-        input=f"{password}\n",
-        cwd=Path(__file__).parents[1],
+        [sys.executable, "-m", "landfall.cli", *arguments],
+        input=standard_input,
+        cwd=SERVER_DIRECTORY,
         capture_output=True,
         text=True,
     )
+
+
+def run_create_officer(email, password=PASSWORD):
+    arguments = ["create-officer", "--email", email, "--name", "Jo"]
+    return run_command(*arguments, standard_input=f"{password}\n")
 
 
 async def test_created_officer_signs_in_with_the_piped_password(anonymous_client):
@@ -36,3 +47,29 @@ def test_short_password_is_refused_without_being_printed(database_url):
 
     assert result.returncode == 1
     assert result.stderr == "error: password: String should have at least 10 characters\n"
+
+
+@pytest.mark.usefixtures("app")
+@pytest.mark.parametrize(
+    ("fishery_rows", "expected_cause"),
+    [
+        ("", "fisheries: List should have at least 1 item"),
+        ("crab,Crab,240\ncrab,Crab,60\n", "Key (code)=(crab) already exists"),
+    ],
+    ids=["no rows", "repeated code"],
+)
+def test_invalid_reference_file_is_refused_with_its_cause(tmp_path, fishery_rows, expected_cause):
+    shutil.copytree(BUNDLED_DATA_DIRECTORY, tmp_path, dirs_exist_ok=True)
+    (tmp_path / "fisheries.csv").write_text(FISHERY_HEADER + fishery_rows)
+
+    result = run_command("load-reference", tmp_path)
+
+    assert result.stderr.startswith("error: ")
+    assert expected_cause in result.stderr
+
+
+def test_missing_reference_file_is_named(tmp_path):
+    result = run_command("load-reference", tmp_path)
+
+    assert result.stderr.startswith("error: ")
+    assert "fisheries.csv" in result.stderr

@@ -1,5 +1,9 @@
 import shutil
 
+import pytest
+from pydantic import ValidationError
+
+from landfall.schemas.reference import QuotaCategoryRow
 from landfall.services.reference import BUNDLED_DATA_DIRECTORY, read_reference_files
 
 
@@ -32,3 +36,9 @@ def test_files_saved_by_a_spreadsheet_read_the_same(tmp_path):
         path.write_text(path.read_text(encoding="utf-8"), encoding="utf-8-sig", newline="\r\n")
 
     assert read_reference_files(tmp_path) == read_reference_files()
+
+
+@pytest.mark.parametrize("season_start", ["1-Jul", "13-01", "02-29"])
+def test_season_start_that_is_not_a_day_of_every_year_is_refused(season_start):
+    with pytest.raises(ValidationError, match="season_start"):
+        QuotaCategoryRow(code="CT", name="Coral trout", fisheries=[], season_start=season_start)

@@ -3,6 +3,8 @@
 from dataclasses import dataclass
 from datetime import date, timedelta
 
+NON_LEAP_YEAR = 2001
+
 
 @dataclass(frozen=True)
 class Season:
@@ -17,6 +19,12 @@ def build_season(season_start: str, start_year: int) -> Season:
     ends_on = starts_on.replace(year=start_year + 1) - timedelta(days=1)
     label = str(start_year) if ends_on.year == start_year else f"{start_year}-{ends_on:%y}"
     return Season(label, starts_on, ends_on)
+
+
+def check_season_start(season_start: str) -> str:
+    """Raise ValueError unless `season_start` is a month and day that every year has."""
+    build_season(season_start, NON_LEAP_YEAR)
+    return season_start
 
 
 def get_season_containing(season_start: str, day: date) -> Season:
