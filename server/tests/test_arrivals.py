@@ -121,6 +121,20 @@ async def test_on_board_without_a_notice_comes_from_the_current_log(
     assert arrival["onBoard"] == {"source": "log", "lines": build_lines({CORAL_TROUT: 90})}
 
 
+async def test_on_board_ignores_a_superseded_day_with_a_later_submission_time(
+    officer_client, fisher_client, landing_place, start_trip
+):
+    trip = await start_trip(hours_to_landing=2)
+    current_day = build_effort_day(trip, catch=build_lines({CORAL_TROUT: 90}))
+    superseded_day = build_effort_day(trip, catch=build_lines({CORAL_TROUT: 900}))
+    for day in (superseded_day, current_day):
+        await lodge(fisher_client, "/effort-days", day)
+
+    [arrival] = await list_arrivals(officer_client, landing_place)
+
+    assert arrival["onBoard"]["lines"] == build_lines({CORAL_TROUT: 90})
+
+
 async def test_landing_places_are_counted_whatever_the_filter(
     officer_client, landing_place, start_trip
 ):

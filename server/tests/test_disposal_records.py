@@ -89,6 +89,30 @@ async def test_superseded_weight_notice_does_not_count(fisher_client, active_ope
     assert response.json()["code"] == "disposal_exceeds_landed"
 
 
+async def test_record_submitted_before_a_lower_correction_is_late(fisher_client, active_operation):
+    notice = build_weight_notice(active_operation, 200)
+    await lodge_notice(fisher_client, notice)
+    record = build_disposal_record(active_operation, build_disposal_line(200))
+    await lodge_notice(fisher_client, build_correction(notice, 150))
+
+    response = await fisher_client.post("/disposal-records", json=record)
+
+    assert (response.status_code, response.json().get("flags")) == (201, ["received_late"])
+
+
+async def test_record_submitted_before_a_higher_correction_has_no_flag(
+    fisher_client, active_operation
+):
+    notice = build_weight_notice(active_operation, 20)
+    await lodge_notice(fisher_client, notice)
+    record = build_disposal_record(active_operation, build_disposal_line(200))
+    await lodge_notice(fisher_client, build_correction(notice, 200))
+
+    response = await fisher_client.post("/disposal-records", json=record)
+
+    assert (response.status_code, response.json()["flags"]) == (201, [])
+
+
 async def test_superseded_effort_day_does_not_count(fisher_client, landed_operation):
     await log_catch(fisher_client, landed_operation, SNAPPER, 50)
     await log_catch(fisher_client, landed_operation, SNAPPER, 40)

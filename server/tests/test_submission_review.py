@@ -7,7 +7,7 @@ from sqlalchemy import update
 from landfall.domain.enums import Role
 from landfall.domain.time import get_now
 from landfall.models.licences import Association
-from tests.support.factories import build_body, create_user
+from tests.support.factories import build_body, create_colleague, create_user
 from tests.support.notices import (
     build_weight_notice,
     close_operation,
@@ -32,6 +32,12 @@ async def acknowledge_submission(client, submission):
 
 async def query_submission(client, submission, note=QUERY_NOTE):
     return await client.post(f"/officer/submissions/{submission['id']}/query", json={"note": note})
+
+
+async def end_association(session, fisher):
+    is_own = Association.fisher_licence_id == fisher.fisher_licence.id
+    await session.execute(update(Association).where(is_own).values(ends_at=get_now()))
+    await session.commit()
 
 
 def build_reply(submission):
@@ -134,13 +140,34 @@ class TestReply:
     async def test_fisher_who_left_the_licence_can_reply(
         self, session, fisher, fisher_client, notice
     ):
-        is_own = Association.fisher_licence_id == fisher.fisher_licence.id
-        await session.execute(update(Association).where(is_own).values(ends_at=get_now()))
-        await session.commit()
+        await end_association(session, fisher)
 
         response = await fisher_client.post("/query-replies", json=build_reply(notice))
 
         assert (response.status_code, response.json()["flags"]) == (201, [])
+
+    async def test_colleague_reply_submitted_before_leaving_the_licence_is_received(
+        self, session, create_client, fisher, notice
+    ):
+        colleague = await create_colleague(session, fisher)
+        colleague_client = await create_client(colleague.user)
+        reply = build_reply(notice)
+        await end_association(session, colleague)
+
+        response = await colleague_client.post("/query-replies", json=reply)
+
+        assert response.status_code == 201
+
+    async def test_colleague_reply_submitted_after_leaving_the_licence_is_refused(
+        self, session, create_client, fisher, notice
+    ):
+        colleague = await create_colleague(session, fisher)
+        colleague_client = await create_client(colleague.user)
+        await end_association(session, colleague)
+
+        response = await colleague_client.post("/query-replies", json=build_reply(notice))
+
+        assert get_refusal(response) == (404, "submission_not_found")
 
     async def test_submission_of_another_licence_is_not_found(self, other_fisher_client, notice):
         response = await other_fisher_client.post("/query-replies", json=build_reply(notice))

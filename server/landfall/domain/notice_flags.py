@@ -10,9 +10,9 @@ from landfall.domain.operation_history import (
     FORECAST_KINDS,
     Notice,
     find_latest_notice,
-    list_current_notices,
     sum_weights,
 )
+from landfall.domain.versions import list_current_versions
 
 MIN_LEAD_TIME = timedelta(minutes=60)
 MAX_WEIGHT_DEVIATION = Decimal("0.1")
@@ -41,7 +41,7 @@ def list_forecast_flags(
     # A catch can be weighed in parts, so the forecast is compared with the operation's total.
     reported_kg = sum_weights(
         line
-        for other in list_current_notices([*history, notice])
+        for other in list_current_versions([*history, notice])
         if other.kind in DEBIT_KINDS
         for line in other.lines
     )

@@ -9,6 +9,7 @@ from typing import Any
 from uuid import UUID
 
 from landfall.domain.enums import EntityType, NoticeKind, OperationStatus
+from landfall.domain.versions import list_current_versions
 
 FORECAST_KINDS = (NoticeKind.PRIOR, NoticeKind.EMERGENCY)
 DEBIT_KINDS = (NoticeKind.WEIGHT, NoticeKind.RETAINED)
@@ -42,6 +43,11 @@ def parse_instant(text: str | None) -> datetime | None:
     return datetime.fromisoformat(text) if text else None
 
 
+def parse_lines(lines: Iterable[dict[str, Any]]) -> list[tuple[str, Decimal]]:
+    """Return the CAAB code and the exact weight of each line of a stored request body."""
+    return [(line["species"], Decimal(str(line["weightKg"]))) for line in lines]
+
+
 def parse_notice(
     submission_id: UUID, entity_type: EntityType, submitted_at: datetime, content: dict[str, Any]
 ) -> Notice:
@@ -57,15 +63,8 @@ def parse_notice(
             content.get("newExpectedAt") or content.get("expectedLandAt")
         ),
         landed_at=parse_instant(content.get("landedAt")),
-        lines=[
-            (line["species"], Decimal(str(line["weightKg"]))) for line in content.get("lines", [])
-        ],
+        lines=parse_lines(content.get("lines", [])),
     )
-
-
-def list_current_notices(history: Sequence[Notice]) -> list[Notice]:
-    superseded_ids = {notice.supersedes_id for notice in history}
-    return [notice for notice in history if notice.id not in superseded_ids]
 
 
 def find_latest_notice(notices: Sequence[Notice]) -> Notice | None:
@@ -99,7 +98,7 @@ def derive_operation_state(history: Sequence[Notice]) -> OperationState:
 
     landing_times = [
         notice.landed_at
-        for notice in list_current_notices(history)
+        for notice in list_current_versions(history)
         if notice.kind is NoticeKind.WEIGHT and notice.landed_at is not None
     ]
     return OperationState(

@@ -1,7 +1,6 @@
 """The boats that officers can expect at the wharf."""
 
 from collections import defaultdict
-from decimal import Decimal
 from typing import Any
 from uuid import UUID
 
@@ -9,7 +8,8 @@ from sqlalchemy import Row, exists, func, literal, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from landfall.domain.enums import EntityType, NoticeKind, OperationStatus
-from landfall.domain.operation_history import FORECAST_KINDS, sum_weights
+from landfall.domain.operation_history import FORECAST_KINDS, parse_lines, sum_weights
+from landfall.domain.versions import list_current_versions
 from landfall.models.accounts import User
 from landfall.models.licences import Licence, Vessel
 from landfall.models.operations import Operation
@@ -115,17 +115,16 @@ def summarise_amendment(notice: Submission) -> AmendmentSummary:
 
 
 def list_logged_lines(submissions: list[Submission]) -> list[dict[str, Any]]:
-    """Return the catch lines of the latest version of each logged day."""
-    catch_by_date = {
-        submission.content["date"]: submission.content["catch"]
-        for submission in submissions
+    return [
+        line
+        for submission in list_current_versions(submissions)
         if submission.entity_type is EntityType.EFFORT_DAY
-    }
-    return [line for catch in catch_by_date.values() for line in catch]
+        for line in submission.content["catch"]
+    ]
 
 
 def summarise_lines(lines: list[dict[str, Any]]) -> list[OnBoardLine]:
-    totals = sum_weights((line["species"], Decimal(str(line["weightKg"]))) for line in lines)
+    totals = sum_weights(parse_lines(lines))
     return [
         OnBoardLine(species=species, weight_kg=weight_kg)
         for species, weight_kg in sorted(totals.items(), key=lambda total: -total[1])

@@ -46,10 +46,6 @@ class Docket:
         return sum(prices, Decimal()) if prices else None
 
 
-def format_weight(weight_kg: Decimal) -> str:
-    return f"{weight_kg.normalize():,f} kg"
-
-
 def format_price(price_aud: Decimal | None) -> str:
     return "Not stated" if price_aud is None else f"${price_aud:,.2f}"
 

@@ -15,7 +15,8 @@ from reportlab.pdfbase.pdfmetrics import registerFont
 from reportlab.pdfbase.ttfonts import TTFont
 from reportlab.platypus import Paragraph, SimpleDocTemplate, Spacer, Table
 
-from landfall.services.disposal.docket import Docket, format_instant, format_price, format_weight
+from landfall.domain.formatting import format_weight
+from landfall.services.disposal.docket import Docket, format_instant, format_price
 
 # The standard PDF fonts lack letters that names need, such as those of Vietnamese.
 FONT_DIRECTORY = Path(__file__).parent / "fonts"

@@ -5,6 +5,7 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from landfall.domain.formatting import format_weight
 from landfall.domain.receipt_number import format_receipt_number
 from landfall.models.accounts import User
 from landfall.models.licences import Licence, Vessel
@@ -21,7 +22,6 @@ from landfall.services.disposal.docket import (
     DocketHeader,
     DocketLine,
     format_instant,
-    format_weight,
 )
 from landfall.services.disposal.docket_pdf import render_docket_pdf
 from landfall.services.mail_queue import enqueue_mail

@@ -2,12 +2,11 @@
 
 from dataclasses import dataclass
 from datetime import datetime
-from decimal import Decimal
 from typing import Any
 
 from landfall.domain.csv_output import Cell, format_cell
 from landfall.domain.enums import EntityType
-from landfall.domain.operation_history import parse_instant
+from landfall.domain.operation_history import parse_instant, parse_lines
 from landfall.schemas.submissions import SubmissionReply
 
 HEADINGS = [
@@ -68,7 +67,7 @@ def build_submission_row(submission: SubmissionReply, names: ReferenceNames) -> 
         get_first_value(content, "newPlace", "landingPlace"),
         parse_instant(landing_time),
         "; ".join(describe_line(line, names) for line in lines),
-        sum(get_weight_kg(line) for line in lines) if lines else None,
+        sum(weight_kg for _, weight_kg in parse_lines(lines)) if lines else None,
         content.get("lat"),
         content.get("lon"),
         "; ".join(
@@ -94,10 +93,6 @@ def get_type_label(submission: SubmissionReply) -> str:
     if submission.entity_type is EntityType.QUOTA_NOTICE:
         return f"{format_identifier(submission.content['kind'])} notice"
     return TYPE_LABELS[submission.entity_type]
-
-
-def get_weight_kg(line: dict[str, Any]) -> Decimal:
-    return Decimal(str(line["weightKg"]))
 
 
 def describe_line(line: dict[str, Any], names: ReferenceNames) -> str:

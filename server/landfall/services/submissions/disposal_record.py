@@ -1,32 +1,30 @@
 """The catch disposal record, which closes an operation."""
 
-from collections.abc import Iterable
+from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
+from datetime import datetime
 from decimal import Decimal
-from uuid import UUID
 
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from landfall.domain.enums import EntityType, Flag, NoticeKind, OperationStatus
+from landfall.domain.formatting import format_weight
 from landfall.domain.landed_weight import (
     SpeciesWeights,
     get_landed_weights,
     list_exceeded_species,
 )
-from landfall.domain.operation_history import sum_weights
+from landfall.domain.operation_history import parse_lines, sum_weights
+from landfall.domain.versions import list_current_versions
 from landfall.errors import ConflictError, RuleError
 from landfall.models.reference import QuotaCategory, Species
 from landfall.models.submissions import Submission
 from landfall.schemas.submission_bodies import DisposalRecordBody
-from landfall.services.disposal.docket import format_weight
 from landfall.services.disposal.mails import enqueue_receiver_mails
 from landfall.services.disposal.receivers import PERSONAL_USE, find_receivers
-from landfall.services.submissions.lookups import get_own_operation
-from landfall.services.submissions.operation_records import (
-    check_not_closed,
-    list_current_submissions,
-)
+from landfall.services.submissions.lookups import get_own_operation, list_operation_submissions
+from landfall.services.submissions.notice_history import check_not_closed
 from landfall.services.submissions.species import check_species_codes
 from landfall.services.submissions.types import Acceptance, SubmissionContext, SubmissionType
 
@@ -36,6 +34,10 @@ class ReportedWeights:
     weighed: SpeciesWeights
     retained: SpeciesWeights
     logged: SpeciesWeights
+
+    @property
+    def landed(self) -> SpeciesWeights:
+        return get_landed_weights(self.weighed, self.retained, self.logged)
 
 
 async def check_disposal_record(context: SubmissionContext, body: DisposalRecordBody) -> Acceptance:
@@ -48,12 +50,17 @@ async def check_disposal_record(context: SubmissionContext, body: DisposalRecord
 
     codes = [line.species for line in body.lines]
     species_by_code = await check_species_codes(session, codes, "lines")
-    reported = await get_reported_weights(session, operation.id)
-    check_disposed_weights(body, reported, species_by_code)
+    records = await list_operation_submissions(
+        context, operation.id, EntityType.QUOTA_NOTICE, EntityType.EFFORT_DAY
+    )
+    reported = sum_reported_weights(records)
+    is_late = is_overtaken_by_correction(body, records, context.submitted_at)
+    if not is_late:
+        check_disposed_weights(body, reported.landed, species_by_code)
 
     buyer_ids = {line.receiver_id for line in body.lines} - {PERSONAL_USE}
     receivers_by_id = await find_receivers(session, buyer_ids)
-    flags = []
+    flags = [Flag.RECEIVED_LATE] if is_late else []
     if await has_unreported_quota_species(
         session, species_by_code.values(), reported, operation.fishery
     ):
@@ -79,11 +86,11 @@ async def check_disposal_record(context: SubmissionContext, body: DisposalRecord
     )
 
 
-async def get_reported_weights(session: AsyncSession, operation_id: UUID) -> ReportedWeights:
-    notices = await list_current_submissions(session, operation_id, EntityType.QUOTA_NOTICE)
-    days = await list_current_submissions(session, operation_id, EntityType.EFFORT_DAY)
-    weight_notices = [notice for notice in notices if notice.notice_kind is NoticeKind.WEIGHT]
-    retained_notices = [notice for notice in notices if notice.notice_kind is NoticeKind.RETAINED]
+def sum_reported_weights(records: Sequence[Submission]) -> ReportedWeights:
+    current = list_current_versions(records)
+    weight_notices = [record for record in current if record.notice_kind is NoticeKind.WEIGHT]
+    retained_notices = [record for record in current if record.notice_kind is NoticeKind.RETAINED]
+    days = [record for record in current if record.entity_type is EntityType.EFFORT_DAY]
     return ReportedWeights(
         weighed=sum_content_lines(weight_notices, "lines"),
         retained=sum_content_lines(retained_notices, "lines"),
@@ -91,19 +98,31 @@ async def get_reported_weights(session: AsyncSession, operation_id: UUID) -> Rep
     )
 
 
-def sum_content_lines(submissions: list[Submission], field: str) -> SpeciesWeights:
-    return sum_weights(
-        (line["species"], Decimal(str(line["weightKg"])))
-        for submission in submissions
-        for line in submission.content[field]
-    )
+def sum_content_lines(records: list[Submission], field: str) -> SpeciesWeights:
+    return sum_weights(parse_lines(line for record in records for line in record.content[field]))
+
+
+def sum_disposed_weights(body: DisposalRecordBody) -> SpeciesWeights:
+    return sum_weights((line.species, line.weight_kg) for line in body.lines)
+
+
+def is_overtaken_by_correction(
+    body: DisposalRecordBody, records: Sequence[Submission], submitted_at: datetime
+) -> bool:
+    """Return whether `body` exceeds the landed weights only because of later submissions."""
+    disposed = sum_disposed_weights(body)
+    if not list_exceeded_species(disposed, sum_reported_weights(records).landed):
+        return False
+    earlier_records = [
+        record for record in records if min(record.submitted_at, record.received_at) <= submitted_at
+    ]
+    return not list_exceeded_species(disposed, sum_reported_weights(earlier_records).landed)
 
 
 def check_disposed_weights(
-    body: DisposalRecordBody, reported: ReportedWeights, species_by_code: dict[str, Species]
+    body: DisposalRecordBody, landed: SpeciesWeights, species_by_code: dict[str, Species]
 ) -> None:
-    landed = get_landed_weights(reported.weighed, reported.retained, reported.logged)
-    disposed = sum_weights((line.species, line.weight_kg) for line in body.lines)
+    disposed = sum_disposed_weights(body)
     if exceeded_species := list_exceeded_species(disposed, landed):
         code = exceeded_species[0]
         last_index = max(index for index, line in enumerate(body.lines) if line.species == code)

@@ -5,14 +5,11 @@ from uuid import UUID
 from landfall.domain.effort_dates import is_within_operation_dates
 from landfall.domain.enums import EntityType, Flag, OperationStatus
 from landfall.domain.operation_history import derive_state_at
+from landfall.domain.versions import list_current_versions
 from landfall.errors import RuleError
 from landfall.schemas.submission_bodies import EffortDayBody
-from landfall.services.submissions.lookups import get_own_operation
-from landfall.services.submissions.notice_history import get_notice_history
-from landfall.services.submissions.operation_records import (
-    check_not_closed,
-    list_current_submissions,
-)
+from landfall.services.submissions.lookups import get_own_operation, list_operation_submissions
+from landfall.services.submissions.notice_history import check_not_closed, get_notice_history
 from landfall.services.submissions.species import check_species_codes
 from landfall.services.submissions.types import Acceptance, SubmissionContext, SubmissionType
 
@@ -59,8 +56,9 @@ def check_effort_fields(body: EffortDayBody) -> None:
 
 
 async def find_current_version_id(context: SubmissionContext, body: EffortDayBody) -> UUID | None:
-    days = await list_current_submissions(context.session, body.operation_id, EntityType.EFFORT_DAY)
-    return next((day.id for day in days if day.content["date"] == body.date.isoformat()), None)
+    days = await list_operation_submissions(context, body.operation_id, EntityType.EFFORT_DAY)
+    ids_by_date = {day.content["date"]: day.id for day in list_current_versions(days)}
+    return ids_by_date.get(body.date.isoformat())
 
 
 EFFORT_DAY = SubmissionType(EntityType.EFFORT_DAY, check_effort_day)

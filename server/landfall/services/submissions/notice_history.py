@@ -20,7 +20,6 @@ from landfall.errors import ConflictError
 from landfall.models.operations import Operation
 from landfall.models.submissions import Submission
 from landfall.services.submissions.lookups import build_operation_not_found_error
-from landfall.services.submissions.operation_records import check_not_closed
 from landfall.services.submissions.types import SubmissionContext
 
 NOTICE_TYPES = [
@@ -84,6 +83,11 @@ def build_notice_history(rows: Sequence[Any]) -> NoticeHistory:
         notices=notices,
         state=derive_operation_state(notices),
     )
+
+
+def check_not_closed(status: OperationStatus) -> None:
+    if status is OperationStatus.CLOSED:
+        raise ConflictError("operation_closed", "This trip is closed and cannot be changed.")
 
 
 def check_operation_status(

@@ -6,13 +6,12 @@ from sqlalchemy import exists, select
 
 from landfall.domain.enums import EntityType, Flag, OperationStatus
 from landfall.errors import RuleError
-from landfall.models.licences import Licence
+from landfall.models.licences import Licence, SymbolWithdrawal
 from landfall.models.operations import Operation
 from landfall.models.reference import Symbol
 from landfall.schemas.submission_bodies import PreTripNoticeBody
 from landfall.services.submissions.lookups import get_own_vessel
 from landfall.services.submissions.types import Acceptance, SubmissionContext, SubmissionType
-from landfall.services.symbols import is_symbol_held_since
 
 LATE_AFTER_DEPARTURE = timedelta(minutes=15)
 LINE_FISHERY = "east_coast_line"
@@ -55,10 +54,18 @@ async def get_supported_fishery(context: SubmissionContext, symbol_code: str) ->
     if symbol is None or not symbol.supported or symbol.fishery is None:
         message = f"Fishing under {symbol_code} is not supported in the app."
         raise RuleError("symbol_not_supported", message, "symbol")
-    licence = await context.session.get_one(Licence, context.licence_id)
-    if not await is_symbol_held_since(context.session, licence, symbol_code, context.submitted_at):
+    if not await is_symbol_held(context, symbol_code):
         raise RuleError("symbol_not_held", f"{symbol_code} is not on your licence.", "symbol")
     return symbol.fishery
+
+
+async def is_symbol_held(context: SubmissionContext, symbol_code: str) -> bool:
+    """Return whether the licence held `symbol_code` at the submission time or at any later time."""
+    licence = await context.session.get_one(Licence, context.licence_id)
+    if symbol_code in licence.symbols:
+        return True
+    withdrawal = await context.session.get(SymbolWithdrawal, (licence.id, symbol_code))
+    return withdrawal is not None and withdrawal.withdrawn_at > context.submitted_at
 
 
 def check_trip_plan(body: PreTripNoticeBody, fishery: str) -> None:

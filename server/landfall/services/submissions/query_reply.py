@@ -8,6 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from landfall.domain.enums import EntityType, EventKind
 from landfall.models.submissions import Submission
 from landfall.schemas.submission_bodies import QueryReplyBody
+from landfall.services.eligibility import get_eligibility
 from landfall.services.submissions.reads import (
     IS_LISTED,
     build_submission_not_found_error,
@@ -18,7 +19,11 @@ from landfall.services.submissions.types import Acceptance, SubmissionContext, S
 
 
 async def get_target_licence_id(session: AsyncSession, user_id: UUID, body: QueryReplyBody) -> UUID:
-    is_visible = await build_visibility_condition(session, user_id)
+    # The fisher may have left the licence while the reply was queued.
+    at_submission = await get_eligibility(session, user_id, body.submitted_at)
+    is_visible = await build_visibility_condition(session, user_id) | (
+        Submission.licence_id == at_submission.primary_licence_id
+    )
     licence_id = await session.scalar(
         select(Submission.licence_id).where(
             Submission.id == body.submission_id, is_visible, IS_LISTED

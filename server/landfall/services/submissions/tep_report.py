@@ -1,16 +1,14 @@
 """The report of an interaction with a threatened, endangered or protected (TEP) animal."""
 
-from uuid import UUID
-
 from sqlalchemy import exists, select
 
-from landfall.domain.enums import EntityType
+from landfall.domain.enums import EntityType, Flag, OperationStatus
+from landfall.domain.operation_history import derive_state_at
 from landfall.domain.time import MAX_CLOCK_SKEW
 from landfall.errors import ConflictError, RuleError
 from landfall.models.reference import TepSpecies
-from landfall.models.submissions import Submission
 from landfall.schemas.submission_bodies import TepReportBody
-from landfall.services.submissions.lookups import get_own_operation
+from landfall.services.submissions.notice_history import get_notice_history
 from landfall.services.submissions.types import Acceptance, SubmissionContext, SubmissionType
 
 
@@ -22,12 +20,15 @@ async def check_tep_report(context: SubmissionContext, body: TepReportBody) -> A
     if body.operation_id is None:
         return Acceptance(derived_content=derived_content)
 
-    operation = await get_own_operation(context, body.operation_id)
-    await check_open_at_submission(context, operation.id)
+    history = await get_notice_history(context, body.operation_id)
+    if derive_state_at(history.notices, context.submitted_at).status is OperationStatus.CLOSED:
+        message = "That trip is closed. Send this report without a trip."
+        raise ConflictError("operation_closed", message, "operationId")
     return Acceptance(
-        operation_id=operation.id,
-        vessel_id=operation.vessel_id,
-        fishery=operation.fishery,
+        flags=[Flag.RECEIVED_LATE] if history.state.status is OperationStatus.CLOSED else [],
+        operation_id=history.operation_id,
+        vessel_id=history.vessel_id,
+        fishery=history.fishery,
         derived_content=derived_content,
     )
 
@@ -45,18 +46,6 @@ async def get_animal_group(context: SubmissionContext, body: TepReportBody) -> s
         message = "Choose the species, or the kind of animal if you are not sure."
         raise RuleError("species_required", message, "speciesId")
     return body.group
-
-
-async def check_open_at_submission(context: SubmissionContext, operation_id: UUID) -> None:
-    """Accept a report that was submitted before the operation closed, however late it arrives."""
-    was_closed = exists().where(
-        Submission.operation_id == operation_id,
-        Submission.entity_type == EntityType.DISPOSAL_RECORD,
-        Submission.submitted_at < context.submitted_at,
-    )
-    if await context.session.scalar(select(was_closed)):
-        message = "That trip is closed. Send this report without a trip."
-        raise ConflictError("operation_closed", message, "operationId")
 
 
 TEP_REPORT = SubmissionType(EntityType.TEP_REPORT, check_tep_report)
