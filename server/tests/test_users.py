@@ -48,6 +48,15 @@ async def test_search_matches_the_words_of_a_name_in_any_order(officer_client, s
     assert list_ids(page) == [str(user.id)]
 
 
+async def test_search_matches_a_name_typed_with_a_curly_apostrophe(officer_client, session):
+    given_name = generate_code("N")
+    user = await create_user(session, display_name=f"{given_name} O'Brien")
+
+    page = await list_users(officer_client, search=f"{given_name} O’Brien")
+
+    assert list_ids(page) == [str(user.id)]
+
+
 async def test_search_matches_a_licence_number(officer_client, fisher):
     page = await list_users(officer_client, search=fisher.primary_licence.number)
 

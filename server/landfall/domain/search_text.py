@@ -1,14 +1,14 @@
-"""Reading what an officer types into the inbox's search field."""
+"""Reading what an officer types into a search field."""
 
 import re
 
-RECEIPT_NUMBER_PATTERN = re.compile(r"(?:lf)?([0-9]{1,15})")
+RECEIPT_NUMBER_PATTERN = re.compile(r"(?:lf)?([0-9]{1,15})", re.IGNORECASE)
 # Ignored in the search text and in the searched names, so that "obrien" finds "O'Brien".
 IGNORED_CHARACTERS = "-.,'\N{RIGHT SINGLE QUOTATION MARK}"
 
 
 def split_search_words(search: str) -> list[str]:
-    return search.lower().translate(str.maketrans("", "", IGNORED_CHARACTERS)).split()
+    return search.translate(str.maketrans("", "", IGNORED_CHARACTERS)).split()
 
 
 def parse_receipt_number(search: str) -> int | None:

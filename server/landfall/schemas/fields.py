@@ -46,5 +46,7 @@ Name = Annotated[
 Note = Annotated[
     str, StringConstraints(min_length=1, max_length=MAX_NOTE_LENGTH, pattern=STORABLE_TEXT_PATTERN)
 ]
+# As long as an email address can be.
+SearchText = Annotated[str, StringConstraints(max_length=254, pattern=STORABLE_TEXT_PATTERN)]
 Email = Annotated[EmailStr, AfterValidator(str.lower)]
 BigSerial = Annotated[int, Field(ge=0, lt=2**63)]

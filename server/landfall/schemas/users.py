@@ -1,18 +1,15 @@
 """Accounts, as officers administer them."""
 
 from datetime import datetime
-from typing import Annotated
 from uuid import UUID
-
-from pydantic import Field, StringConstraints
 
 from landfall.domain.accounts import AccountStatus
 from landfall.domain.enums import Role
 from landfall.schemas.auth import NewPassword
 from landfall.schemas.authorities import LicenceReply
 from landfall.schemas.base import Schema
-from landfall.schemas.fields import STORABLE_TEXT_PATTERN, Email, Name
-from landfall.schemas.paging import MAX_PAGE_SIZE
+from landfall.schemas.fields import Email, Name
+from landfall.schemas.paging import SearchQuery
 
 
 class OfficerCredentials(Schema):
@@ -30,11 +27,8 @@ class CreateUserBody(UserDetailsBody):
     role: Role
 
 
-class UserQuery(Schema):
-    search: Annotated[str, StringConstraints(max_length=254, pattern=STORABLE_TEXT_PATTERN)] = ""
+class UserQuery(SearchQuery):
     role: Role | None = None
-    cursor: UUID | None = None
-    limit: int = Field(default=50, ge=1, le=MAX_PAGE_SIZE)
 
 
 class UserSummary(Schema):

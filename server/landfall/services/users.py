@@ -2,7 +2,8 @@
 
 from uuid import UUID
 
-from sqlalchemy import func, literal, or_, select, tuple_
+from pydantic import TypeAdapter
+from sqlalchemy import func, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -11,11 +12,22 @@ from landfall.errors import ConflictError, NotFoundError
 from landfall.models.accounts import User
 from landfall.models.licences import Licence
 from landfall.schemas.base import Page
+from landfall.schemas.fields import SearchText
 from landfall.schemas.users import CreateUserBody, OfficerCredentials, UserQuery, UserSummary
 from landfall.services.account_codes import send_invitation
 from landfall.services.audit import record_audit_entry
 from landfall.services.changes import publish_change
+from landfall.services.paging import Keyset
 from landfall.services.passwords import hash_password
+from landfall.services.search import build_search_condition
+
+SORT_NAME = func.lower(User.display_name).label("sort_name")
+USER_ORDER = Keyset((SORT_NAME, User.id), TypeAdapter(tuple[SearchText, UUID]), is_ascending=True)
+LICENCE_SEARCH_TEXT = (
+    select(Licence.holder_user_id, func.string_agg(Licence.number, " ").label("text"))
+    .group_by(Licence.holder_user_id)
+    .subquery()
+)
 
 
 def build_email_taken_error() -> ConflictError:
@@ -73,26 +85,15 @@ async def get_user(session: AsyncSession, user_id: UUID) -> User:
 
 async def list_users(session: AsyncSession, query: UserQuery) -> Page[UserSummary]:
     """List users by name. Each word of `query.search` must be in a name, email or licence."""
-    sort_name = func.lower(User.display_name)
-    statement = select(User).order_by(sort_name, User.id).limit(query.limit + 1)
+    search_columns = (User.display_name, User.email, LICENCE_SEARCH_TEXT.c.text)
+    statement = (
+        select(User, SORT_NAME, User.id.label("id"))
+        .outerjoin(LICENCE_SEARCH_TEXT, LICENCE_SEARCH_TEXT.c.holder_user_id == User.id)
+        .where(build_search_condition(query.search, *search_columns))
+    )
     if query.role:
         statement = statement.where(User.role == query.role)
-    for word in query.search.split():
-        holder_ids = select(Licence.holder_user_id).where(
-            Licence.number.icontains(word, autoescape=True)
-        )
-        statement = statement.where(
-            or_(
-                User.display_name.icontains(word, autoescape=True),
-                User.email.icontains(word, autoescape=True),
-                User.id.in_(holder_ids),
-            )
-        )
-    if query.cursor:
-        cursor_user = await get_user(session, query.cursor)
-        cursor_key = tuple_(func.lower(cursor_user.display_name), literal(cursor_user.id))
-        statement = statement.where(tuple_(sort_name, User.id) > cursor_key)
-
-    users = (await session.scalars(statement)).all()
-    items = [UserSummary.model_validate(user) for user in users[: query.limit]]
-    return Page(items=items, next_cursor=str(items[-1].id) if len(users) > query.limit else None)
+    result = await session.execute(USER_ORDER.restrict_to_page(statement, query))
+    rows, next_cursor = USER_ORDER.split_page(result.all(), query)
+    items = [UserSummary.model_validate(row.User) for row in rows]
+    return Page(items=items, next_cursor=next_cursor)

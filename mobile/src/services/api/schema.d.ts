@@ -4417,10 +4417,10 @@ export interface operations {
     list_users: {
         parameters: {
             query?: {
-                search?: string;
-                role?: components["schemas"]["Role"] | null;
                 cursor?: string | null;
                 limit?: number;
+                search?: string;
+                role?: components["schemas"]["Role"] | null;
             };
             header?: never;
             path?: never;

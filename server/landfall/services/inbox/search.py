@@ -5,10 +5,6 @@ from typing import Any
 
 from sqlalchemy import (
     BindParameter,
-    ColumnElement,
-    SQLColumnExpression,
-    and_,
-    false,
     func,
     literal,
     select,
@@ -20,13 +16,12 @@ from sqlalchemy.orm import InstrumentedAttribute
 
 from landfall.domain.enums import LicenceType
 from landfall.domain.search_text import (
-    IGNORED_CHARACTERS,
     parse_receipt_number,
-    split_search_words,
 )
 from landfall.models.accounts import User
 from landfall.models.licences import Licence, Vessel
 from landfall.models.submissions import Submission
+from landfall.services.search import build_search_condition
 
 
 @dataclass(frozen=True)
@@ -37,21 +32,13 @@ class SearchMatch:
     values: BindParameter[Any]
 
 
-def match_every_word(name: SQLColumnExpression[Any], words: list[str]) -> ColumnElement[bool]:
-    if not words:
-        return false()
-    searched = func.lower(func.translate(name, IGNORED_CHARACTERS, ""))
-    return and_(*(searched.contains(word, autoescape=True) for word in words))
-
-
 async def find_search_matches(session: AsyncSession, search: str) -> list[SearchMatch]:
     """Search the small tables, so that submissions are then read by key."""
-    words = split_search_words(search)
-    has_number = match_every_word(Licence.number, words)
-    vessels = select(Vessel.id).where(match_every_word(Vessel.name + " " + Vessel.mark, words))
+    has_number = build_search_condition(search, Licence.number)
+    vessels = select(Vessel.id).where(build_search_condition(search, Vessel.name, Vessel.mark))
     licences = select(Licence.id).where(Licence.type == LicenceType.PRIMARY, has_number)
     users = union(
-        select(User.id).where(match_every_word(User.display_name, words)),
+        select(User.id).where(build_search_condition(search, User.display_name)),
         select(Licence.holder_user_id).where(Licence.type == LicenceType.FISHER, has_number),
     )
     id_arrays = [func.array(ids.scalar_subquery()) for ids in (vessels, licences, users)]
