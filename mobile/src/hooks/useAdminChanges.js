@@ -8,8 +8,14 @@ function useChange(send, topics = ['authorities', 'quota', 'tracker']) {
 }
 
 export function useIssueLicence() {
-  return useChange((api, { symbols, ...licence }) =>
-    api.post(LICENCES_PATH, { ...licence, symbols: licence.type === 'primary' ? symbols : [] }),
+  return useChange((api, { holderUserId, type, number, expiry, symbols }) =>
+    api.post(LICENCES_PATH, {
+      holderUserId,
+      type,
+      number,
+      expiry,
+      symbols: type === 'primary' ? symbols : [],
+    }),
   );
 }
 

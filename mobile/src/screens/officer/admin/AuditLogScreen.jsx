@@ -36,14 +36,14 @@ const ACTION_TONES = {
 function AuditEntryRow({ entry, onPress }) {
   const { t } = useTranslation();
   const { formatFullTime } = useTimeText();
-  const { isLargeText } = useTheme();
+  const { isCompact } = useTheme();
   const Container = onPress ? Touchable : View;
   const sentences = listAuditSentences(entry).map(({ key, values }) =>
     t([key, 'admin.auditLog.otherAction'], { replace: values }),
   );
   return (
     <Container accessible onPress={onPress} style={styles.row}>
-      {!isLargeText && (
+      {!isCompact && (
         <IconTile
           icon={SUBJECT_ICONS[entry.action.split('_')[0]] ?? 'person-outline'}
           tone={ACTION_TONES[entry.action]}

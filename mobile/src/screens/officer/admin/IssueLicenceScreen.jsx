@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ChoiceField } from '../../../components/form/ChoiceField';
@@ -33,20 +34,24 @@ function IssueLicenceForm({ holder, initialType }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const issueLicence = useIssueLicence();
+  const [issuedLicence, setIssuedLicence] = useState(null);
   const requestForm = useRequestForm({
     schema: licenceSchema,
     initialValues: {
       holderUserId: holder?.id ?? '',
+      holderUserIdLabel: holder?.displayName ?? '',
       type: initialType ?? suggestLicenceType(holder?.licences ?? []),
       number: '',
       expiry: '',
       symbols: [],
     },
-    async send(values) {
-      const licence = await issueLicence(values);
-      navigation.replace('LicenceDetail', { licenceId: licence.id });
-    },
+    send: (values) => issueLicence(values).then(setIssuedLicence),
   });
+  // Leaving before the next render would meet the form's question about unsaved changes.
+  useEffect(() => {
+    if (issuedLicence) navigation.replace('LicenceDetail', { licenceId: issuedLicence.id });
+  }, [issuedLicence, navigation]);
+
   const typeOptions = ['fisher', 'primary'].map((type) => ({
     value: type,
     label: t(`admin.types.${type}`),
@@ -62,7 +67,6 @@ function IssueLicenceForm({ holder, initialType }) {
         name="holderUserId"
         label={t('admin.issue.holder')}
         icon="person-outline"
-        initialLabel={holder?.displayName}
         emptyText={t('admin.issue.noHolder')}
         useOptions={useHolderOptions}
       />

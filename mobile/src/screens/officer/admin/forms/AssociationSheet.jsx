@@ -30,7 +30,10 @@ export function AssociationSheet({ licence, suggestedLicence, onClose }) {
       title={t('admin.association.title', { number: licence.number })}
       submitLabel={t('admin.association.submit')}
       schema={associationSchema}
-      initialValues={{ otherLicenceId: suggestedLicence?.id ?? '' }}
+      initialValues={{
+        otherLicenceId: suggestedLicence?.id ?? '',
+        otherLicenceIdLabel: suggestedLicence ? formatLicenceTitle(suggestedLicence) : '',
+      }}
       save={useAssociateLicence(licence)}
       onClose={onClose}
     >
@@ -39,7 +42,6 @@ export function AssociationSheet({ licence, suggestedLicence, onClose }) {
         name="otherLicenceId"
         label={t(`admin.types.${otherType}`)}
         icon={LICENCE_ICONS[otherType]}
-        initialLabel={suggestedLicence && formatLicenceTitle(suggestedLicence)}
         emptyText={t('admin.licences.noMatches.title')}
         useOptions={useLicenceOptions}
         filters={{ type: otherType }}

@@ -34,18 +34,19 @@ function SearchSheet({ title, emptyText, useOptions, filters, onSelect, onClose 
 }
 
 /**
- * One record from a list that the server searches. `initialLabel` names the initial value.
+ * One record from a list that the server searches. The form holds its id in `name`, and its text
+ * in `name` + `Label`.
  * @param {(search: string, filters?: object) => { query: object, options: object[] }} props.useOptions
  */
-export function SearchField({ name, label, icon, initialLabel, ...sheetProps }) {
+export function SearchField({ name, label, icon, ...sheetProps }) {
   const { t } = useTranslation();
   const { field, fieldState } = useController({ name });
   const [isOpen, setIsOpen] = useState(false);
-  const [valueText, setValueText] = useState(initialLabel);
+  const { field: labelField } = useController({ name: `${name}Label` });
 
   function selectOption(option) {
     field.onChange(option.value);
-    setValueText(option.label);
+    labelField.onChange(option.label);
     setIsOpen(false);
   }
 
@@ -54,7 +55,7 @@ export function SearchField({ name, label, icon, initialLabel, ...sheetProps }) 
       <PickerButton
         label={label}
         icon={icon}
-        valueText={valueText}
+        valueText={labelField.value}
         placeholder={t('fields.choose')}
         hasError={fieldState.invalid}
         onPress={() => setIsOpen(true)}

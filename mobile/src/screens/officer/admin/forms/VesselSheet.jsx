@@ -7,37 +7,20 @@ import { vesselSchema } from '../../../../domain/admin/forms';
 import { useRemoveVessel, useSaveVessel } from '../../../../hooks/useAdminChanges';
 import { ChangeSheet } from './ChangeSheet';
 import { CodeField } from './fields';
-import { RemovalSheet } from './RemovalSheet';
-
-function RemoveVesselButton({ vessel, onRemoved }) {
-  const { t } = useTranslation();
-  const removeVessel = useRemoveVessel(vessel.id);
-  const [isOpen, setIsOpen] = useState(false);
-  return (
-    <>
-      <Button
-        variant="link"
-        icon="trash-outline"
-        label={t('admin.vessels.remove')}
-        onPress={() => setIsOpen(true)}
-      />
-      {isOpen && (
-        <RemovalSheet
-          title={t('admin.vessels.removeTitle', { name: vessel.name })}
-          message={t('admin.vessels.removeEffect')}
-          confirmLabel={t('admin.vessels.removeConfirm')}
-          remove={removeVessel}
-          onRemoved={onRemoved}
-          onClose={() => setIsOpen(false)}
-        />
-      )}
-    </>
-  );
-}
+import { useRemovalProps } from './useRemovalProps';
 
 /** Changes `vessel`, or without one adds a vessel to `licence`. */
 export function VesselSheet({ licence, vessel, onClose }) {
   const { t } = useTranslation();
+  const [isRemoving, setIsRemoving] = useState(false);
+  const removalProps = useRemovalProps(useRemoveVessel(vessel?.id), onClose);
+  const confirmation = isRemoving && {
+    ...removalProps,
+    title: t('admin.vessels.removeTitle', { name: vessel.name }),
+    message: t('admin.vessels.removeEffect'),
+    confirmLabel: t('admin.vessels.removeConfirm'),
+    onClose: () => setIsRemoving(false),
+  };
   return (
     <ChangeSheet
       title={vessel?.name ?? t('admin.vessels.addTitle', { number: licence.number })}
@@ -50,6 +33,7 @@ export function VesselSheet({ licence, vessel, onClose }) {
         isPrimary: vessel?.isPrimary ?? licence.primaryVesselId === null,
       }}
       save={useSaveVessel(licence.id, vessel?.id)}
+      confirmation={confirmation}
       onClose={onClose}
     >
       <TextField name="name" label={t('admin.vessels.name')} autoCapitalize="words" />
@@ -66,7 +50,14 @@ export function VesselSheet({ licence, vessel, onClose }) {
         label={t('admin.vessels.primary')}
         hint={t('admin.vessels.primaryHint')}
       />
-      {vessel && <RemoveVesselButton vessel={vessel} onRemoved={onClose} />}
+      {vessel && (
+        <Button
+          variant="link"
+          icon="trash-outline"
+          label={t('admin.vessels.remove')}
+          onPress={() => setIsRemoving(true)}
+        />
+      )}
     </ChangeSheet>
   );
 }

@@ -2,21 +2,21 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../../components/Button';
+import { ConfirmSheet } from '../../../../components/ConfirmSheet';
 import { useEndAssociation } from '../../../../hooks/useAdminChanges';
 import { AssociationSheet } from '../forms/AssociationSheet';
-import { RemovalSheet } from '../forms/RemovalSheet';
+import { useRemovalProps } from '../forms/useRemovalProps';
 import { LicenceRow } from '../LicenceRow';
 import { LicenceSection } from './LicenceSection';
 
 function UnlinkSheet({ fisherLicence, primaryLicence, onClose }) {
   const { t } = useTranslation();
   return (
-    <RemovalSheet
+    <ConfirmSheet
       title={t('admin.association.endTitle', { number: primaryLicence.number })}
       message={t('admin.association.endEffect', { name: fisherLicence.holderName })}
       confirmLabel={t('admin.association.endConfirm')}
-      remove={useEndAssociation(fisherLicence.id)}
-      onRemoved={onClose}
+      {...useRemovalProps(useEndAssociation(fisherLicence.id), onClose)}
       onClose={onClose}
     />
   );

@@ -1,10 +1,9 @@
 import { useState } from 'react';
 import { Banner } from '../../../../components/Banner';
-import { ConfirmSheet } from '../../../../components/ConfirmSheet';
 import { useErrorText } from '../../../../hooks/useApi';
 
-/** Asks before calling `remove`, and shows a refusal. */
-export function RemovalSheet({ remove, onRemoved, ...sheetProps }) {
+/** Returns the props of a confirmation that calls `remove`, and shows a refusal. */
+export function useRemovalProps(remove, onRemoved) {
   const getErrorText = useErrorText();
   const [isLoading, setIsLoading] = useState(false);
   const [error, setError] = useState(null);
@@ -15,9 +14,9 @@ export function RemovalSheet({ remove, onRemoved, ...sheetProps }) {
     setIsLoading(false);
   }
 
-  return (
-    <ConfirmSheet isLoading={isLoading} onConfirm={confirmRemoval} {...sheetProps}>
-      {error && <Banner tone="danger" text={getErrorText(error)} />}
-    </ConfirmSheet>
-  );
+  return {
+    isLoading,
+    onConfirm: confirmRemoval,
+    children: error && <Banner tone="danger" text={getErrorText(error)} />,
+  };
 }
