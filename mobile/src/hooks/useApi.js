@@ -9,7 +9,7 @@ import {
   useQuery,
   useQueryClient,
 } from '@tanstack/react-query';
-import { useCallback, useMemo } from 'react';
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ApiError } from '../services/api/client';
 import { useConnection, useServices, useUserScope } from './useRuntime';
@@ -34,6 +34,19 @@ export function useApiQuery(read) {
   return useQuery(useReadOptions(read));
 }
 
+const NO_ITEMS = [];
+const itemsByData = new WeakMap();
+
+/** Gives every reader of a list the same array, so that what is derived from it can be shared. */
+function listItems(data) {
+  if (!itemsByData.has(data))
+    itemsByData.set(
+      data,
+      data.pages.flatMap((page) => page.items),
+    );
+  return itemsByData.get(data);
+}
+
 /** Reads a paged list, and returns `{ query, items }`. */
 export function useApiList(read) {
   const { isConnected } = useConnection();
@@ -44,8 +57,7 @@ export function useApiList(read) {
     placeholderData: isConnected ? keepPreviousData : undefined,
     ...useReadOptions(read),
   });
-  const items = useMemo(() => query.data?.pages.flatMap((page) => page.items) ?? [], [query.data]);
-  return { query, items };
+  return { query, items: query.data ? listItems(query.data) : NO_ITEMS };
 }
 
 /**

@@ -1,9 +1,21 @@
-import { useMemo } from 'react';
+import memoizeOne from 'memoize-one';
 import { mergeOperations } from '../domain/operations';
 import { useApiList } from './useApi';
 import { useAuthorities } from './useAuthorities';
 import { useReference } from './useReference';
 import { useOutboxItems } from './useRuntime';
+
+// Memoised outside React, so that the many components that read operations share one result.
+const listOperations = memoizeOne((serverOperations, outboxItems, vessels, findSymbol) =>
+  mergeOperations(serverOperations, outboxItems).map((operation) => {
+    const vessel = vessels.find(({ id }) => id === operation.vesselId);
+    return {
+      ...operation,
+      vesselName: (vessel ?? operation.preTripNotice.vessel)?.name ?? '',
+      fishery: findSymbol(operation.symbol)?.fishery,
+    };
+  }),
+);
 
 /** The fisher's operations, newest first, with their unsent submissions applied. */
 export function useOperations() {
@@ -15,18 +27,5 @@ export function useOperations() {
   const outboxItems = useOutboxItems();
   const { vessels } = useAuthorities();
   const { findSymbol } = useReference();
-
-  const operations = useMemo(
-    () =>
-      mergeOperations(items, outboxItems).map((operation) => {
-        const vessel = vessels.find(({ id }) => id === operation.vesselId);
-        return {
-          ...operation,
-          vesselName: (vessel ?? operation.preTripNotice.vessel)?.name ?? '',
-          fishery: findSymbol(operation.symbol)?.fishery,
-        };
-      }),
-    [items, outboxItems, vessels, findSymbol],
-  );
-  return { query, operations };
+  return { query, operations: listOperations(items, outboxItems, vessels, findSymbol) };
 }

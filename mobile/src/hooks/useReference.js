@@ -1,9 +1,10 @@
+import memoizeOne from 'memoize-one';
 import bundledReference from '../config/bundledReference.json';
 import { indexReference } from '../domain/reference';
 import { MS_PER_HOUR } from '../domain/time';
 import { useApiQuery } from './useApi';
 
-const indexedBundledReference = indexReference(bundledReference);
+const getIndexedReference = memoizeOne(indexReference);
 
 /** Returns the server's reference data, or the bundled copy, which has no `contactPhone`. */
 export function useReference() {
@@ -12,7 +13,6 @@ export function useReference() {
     path: '/reference',
     isPersisted: true,
     staleTime: MS_PER_HOUR,
-    select: indexReference,
   });
-  return data ?? indexedBundledReference;
+  return getIndexedReference(data ?? bundledReference);
 }

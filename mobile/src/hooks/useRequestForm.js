@@ -1,5 +1,5 @@
 import { yupResolver } from '@hookform/resolvers/yup';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { get, useForm } from 'react-hook-form';
 import { useErrorText } from './useApi';
 import { useServices } from './useRuntime';
@@ -13,6 +13,7 @@ export function useRequestForm({ schema, initialValues, send }) {
   const { haptics } = useServices();
   const getErrorText = useErrorText();
   const [errorText, setErrorText] = useState(null);
+  const isSendingRef = useRef(false);
   const form = useForm({ defaultValues: initialValues, resolver: yupResolver(schema) });
 
   function showError(error) {
@@ -26,15 +27,19 @@ export function useRequestForm({ schema, initialValues, send }) {
 
   async function sendValues(values) {
     setErrorText(null);
+    isSendingRef.current = true;
     await send(values).then(() => form.reset(form.getValues()), showError);
+    isSendingRef.current = false;
   }
 
   const { isDirty, isSubmitting } = form.formState;
   return {
-    hasUnsavedChanges: isDirty && !isSubmitting,
+    isDirty,
+    /** Unlike `isSubmitting`, it is current inside `send`, before the next render. */
+    getIsSending: () => isSendingRef.current,
     form,
     errorText,
     isSubmitting,
-    submit: form.handleSubmit(sendValues, haptics.signalError),
+    submit: () => form.handleSubmit(sendValues, haptics.signalError)(),
   };
 }

@@ -1,9 +1,14 @@
-import { useMemo } from 'react';
+import memoizeOne from 'memoize-one';
 import { compareNewestFirst, mergeSubmissions } from '../domain/submissions';
 import { useApiList } from './useApi';
 import { useOutboxItems } from './useRuntime';
 
 const SUBMISSIONS_READ = { topic: 'submissions', path: '/me/submissions', isPersisted: true };
+
+const listSubmissions = memoizeOne((recentItems, queriedItems, outboxItems) => {
+  const serverSubmissions = mergeSubmissions(recentItems, queriedItems);
+  return mergeSubmissions(serverSubmissions, [...outboxItems].reverse()).sort(compareNewestFirst);
+});
 
 /** The fisher's received submissions and outbox items, newest first. */
 export function useSubmissions() {
@@ -11,10 +16,5 @@ export function useSubmissions() {
   // Read apart, so that a query about an old submission is never beyond the loaded pages.
   const { items: queriedItems } = useApiList({ ...SUBMISSIONS_READ, params: { state: 'queried' } });
   const outboxItems = useOutboxItems();
-
-  const submissions = useMemo(() => {
-    const serverSubmissions = mergeSubmissions(recentItems, queriedItems);
-    return mergeSubmissions(serverSubmissions, [...outboxItems].reverse()).sort(compareNewestFirst);
-  }, [recentItems, queriedItems, outboxItems]);
-  return { query, submissions };
+  return { query, submissions: listSubmissions(recentItems, queriedItems, outboxItems) };
 }

@@ -34,11 +34,13 @@ function useDiscardText() {
 
 /** The screen of a `useRequestForm`. It asks before typed text is lost. */
 export function RequestFormScreen({ title, children, ...submitProps }) {
-  const { form, hasUnsavedChanges } = submitProps.requestForm;
+  const { form, isDirty, getIsSending } = submitProps.requestForm;
   const navigation = useNavigation();
   const discardText = useDiscardText();
   const [leaveAction, setLeaveAction] = useState(null);
-  usePreventRemove(hasUnsavedChanges, ({ data }) => setLeaveAction(data.action));
+  usePreventRemove(isDirty, ({ data: { action } }) =>
+    getIsSending() ? navigation.dispatch(action) : setLeaveAction(action),
+  );
   return (
     <FormProvider {...form}>
       <Screen title={title} footer={<SubmitSection {...submitProps} />}>
@@ -67,13 +69,13 @@ export function RequestFormSheet({
   children,
   ...submitProps
 }) {
-  const { form, hasUnsavedChanges } = submitProps.requestForm;
+  const { form, isDirty } = submitProps.requestForm;
   const discardText = useDiscardText();
   const [isDiscarding, setIsDiscarding] = useState(false);
   const question = isDiscarding
     ? { ...discardText, onConfirm: onClose, onClose: () => setIsDiscarding(false) }
     : confirmation;
-  const closeForm = hasUnsavedChanges && !isSafeToClose ? () => setIsDiscarding(true) : onClose;
+  const closeForm = isDirty && !isSafeToClose ? () => setIsDiscarding(true) : onClose;
   return (
     <FormProvider {...form}>
       <Sheet
