@@ -1,6 +1,7 @@
 /** The officer's inbox: its filters, and which submissions can be acknowledged together. */
 import { object, string } from 'yup';
 import { getSubmissionKind } from './submissions';
+import { toMs } from './time';
 
 const QUOTA_NOTICE_KINDS = ['prior', 'emergency', 'weight', 'retained'];
 // The server's limits.
@@ -60,6 +61,13 @@ export function toInboxParams({ kind, ...otherFilters }, searchText) {
 
 export function awaitsReview(submission) {
   return submission.state === 'received';
+}
+
+/** Returns the next older one of `submissions` (newest first) to review, or else the newest. */
+export function findNextToReview(submissions, current) {
+  const candidates = submissions.filter((other) => awaitsReview(other) && other.id !== current.id);
+  const currentMs = toMs(current.receivedAt);
+  return candidates.find(({ receivedAt }) => toMs(receivedAt) <= currentMs) ?? candidates[0];
 }
 
 export function hasUnreviewedReply(submission) {

@@ -1,5 +1,5 @@
 import { buildSubmission, buildWeightContent } from '../../test/builders';
-import { EMPTY_FILTERS, filtersSchema, isRoutine, toInboxParams } from './inbox';
+import { EMPTY_FILTERS, filtersSchema, findNextToReview, isRoutine, toInboxParams } from './inbox';
 
 describe('toInboxParams', () => {
   test('omits unset filters and blank search text', () => {
@@ -11,6 +11,32 @@ describe('toInboxParams', () => {
     ['tep_report', { entityType: 'tep_report' }],
   ])('maps the kind %s to its parameter', (kind, expectedParams) => {
     expect(toInboxParams({ ...EMPTY_FILTERS, kind }, '')).toEqual(expectedParams);
+  });
+});
+
+describe('findNextToReview', () => {
+  const [newest, middle, oldest] = ['09', '08', '07'].map((hour) => ({
+    id: hour,
+    state: 'received',
+    receivedAt: `2027-03-10T${hour}:00:00Z`,
+  }));
+
+  test('returns the next older one when the current one has left the list', () => {
+    expect(findNextToReview([newest, oldest], middle)).toBe(oldest);
+  });
+
+  test('skips one that is already reviewed', () => {
+    expect(findNextToReview([newest, { ...middle, state: 'queried' }, oldest], newest)).toBe(
+      oldest,
+    );
+  });
+
+  test('returns the newest after the oldest', () => {
+    expect(findNextToReview([newest, middle, oldest], oldest)).toBe(newest);
+  });
+
+  test('returns undefined when only the current one is left', () => {
+    expect(findNextToReview([middle], middle)).toBeUndefined();
   });
 });
 

@@ -1,12 +1,24 @@
 import { useApiList } from './useApi';
 
-/** The unfiltered list is kept on the phone, for a wharf without signal. */
-export function useArrivals(landingPlace = null) {
-  return useApiList({
-    topic: 'submissions',
-    path: '/officer/arrivals',
-    params: landingPlace === null ? {} : { landingPlace },
-    isPersisted: landingPlace === null,
+const ARRIVALS_READ = { topic: 'submissions', path: '/officer/arrivals' };
+
+/**
+ * Returns `{ query, items, landingPlaces }` for `landingPlace`, or for every place if it is null.
+ * The unfiltered list is persisted. While it is complete it is filtered here, which works offline.
+ */
+export function useArrivals(landingPlace) {
+  const unfilteredList = useApiList({ ...ARRIVALS_READ, isPersisted: true });
+  const isFilteredByServer = landingPlace !== null && unfilteredList.query.hasNextPage;
+  const filteredList = useApiList({
+    ...ARRIVALS_READ,
+    params: { landingPlace },
+    enabled: isFilteredByServer,
     placeholderData: undefined,
   });
+  const { query, items } = isFilteredByServer ? filteredList : unfilteredList;
+  return {
+    query,
+    items: items.filter((item) => landingPlace === null || item.landingPlace === landingPlace),
+    landingPlaces: unfilteredList.query.data?.pages[0].landingPlaces ?? [],
+  };
 }

@@ -26,5 +26,5 @@ export function useTracker(vessel, queryOptions) {
 }
 
 export function useTrackerBoard() {
-  return useApiQuery({ ...TRACKER_READ, path: '/officer/trackers' });
+  return useApiQuery({ ...TRACKER_READ, path: '/officer/trackers', isPersisted: true });
 }

@@ -18,6 +18,7 @@ import imports from './imports.json';
 import inbox from './inbox.json';
 import navigation from './navigation.json';
 import notices from './notices.json';
+import officer from './officer.json';
 import outbox from './outbox.json';
 import people from './people.json';
 import position from './position.json';
@@ -50,6 +51,7 @@ i18next.use(initReactI18next).init({
         inbox,
         navigation,
         notices,
+        officer,
         outbox,
         people,
         position,

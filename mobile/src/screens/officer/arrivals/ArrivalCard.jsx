@@ -14,17 +14,7 @@ import { useNow } from '../../../hooks/useNow';
 import { useReference } from '../../../hooks/useReference';
 import { useTimeText } from '../../../hooks/useTimeText';
 import { createThemedStyles } from '../../../theme';
-
-function CountdownPill({ remainingMs }) {
-  const { t } = useTranslation();
-  const { formatDuration } = useTimeText();
-  const duration = formatDuration(Math.abs(remainingMs));
-  return remainingMs < 0 ? (
-    <StatusPill tone="warning" icon="alarm-outline" label={t('arrivals.overdue', { duration })} />
-  ) : (
-    <StatusPill tone="info" icon="time-outline" label={t('arrivals.landingIn', { duration })} />
-  );
-}
+import { LandingPill } from '../shared/LandingPill';
 
 function FactRow({ icon, color = 'text', title, text }) {
   const styles = useStyles();
@@ -98,7 +88,10 @@ export function ArrivalCard({ arrival, isOpen, onPress }) {
         </SpacedRow>
       </View>
       <ChipRow>
-        <CountdownPill remainingMs={toMs(expectedLandAt) - nowMs} />
+        <LandingPill
+          remainingMs={toMs(expectedLandAt) - nowMs}
+          isEmergency={Boolean(emergencyReason)}
+        />
         {landingDate !== toBrisbaneDate(nowMs) && (
           <StatusPill tone="neutral" icon="calendar-outline" label={formatDay(landingDate)} />
         )}

@@ -1,25 +1,33 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { ItemList } from '../../../components/ItemList';
 import { ScreenFrame } from '../../../components/Screen';
 import { useArrivals } from '../../../hooks/useArrivals';
-import { LivePill, StaleDataLabel } from '../inbox/LiveStatus';
-import { ReviewSplitView, useReviewPane } from '../inbox/ReviewSplitView';
+import { ReviewSplitView, useReviewSplitView } from '../inbox/ReviewSplitView';
+import { LivePill } from '../shared/LivePill';
+import { StaleDataBanner } from '../shared/StaleDataBanner';
 import { ArrivalCard } from './ArrivalCard';
 import { LandingPlaceFilter } from './LandingPlaceFilter';
 
-export function ArrivalsScreen() {
+export function ArrivalsScreen({ navigation }) {
   const { t } = useTranslation();
   const [landingPlace, setLandingPlace] = useState(null);
-  const { query, items } = useArrivals(landingPlace);
-  const landingPlaces = useArrivals().query.data?.pages[0].landingPlaces ?? [];
-  const pane = useReviewPane();
+  const { query, items, landingPlaces } = useArrivals(landingPlace);
+  const splitView = useReviewSplitView();
 
   return (
     <ScreenFrame title={t('navigation.Arrivals')} leading="menu" trailing={<LivePill />}>
-      <ReviewSplitView pane={pane}>
+      <ReviewSplitView
+        splitView={splitView}
+        placeholder={{
+          icon: 'boat-outline',
+          title: t('arrivals.pane.title'),
+          hint: t('arrivals.pane.hint'),
+        }}
+      >
         <ItemList
           hasOwnCards
           query={query}
@@ -34,7 +42,14 @@ export function ArrivalsScreen() {
                   onChange={setLandingPlace}
                 />
               )}
-              <StaleDataLabel query={query} />
+              <StaleDataBanner query={query} />
+              {query.data && (
+                <Banner
+                  icon="radio-outline"
+                  text={t('arrivals.unlisted')}
+                  onPress={() => navigation.navigate('Trackers')}
+                />
+              )}
             </>
           }
           empty={
@@ -55,8 +70,8 @@ export function ArrivalsScreen() {
           renderItem={(arrival) => (
             <ArrivalCard
               arrival={arrival}
-              isOpen={arrival.latestNoticeId === pane.submissionId}
-              onPress={() => pane.openSubmission(arrival.latestNoticeId)}
+              isOpen={arrival.latestNoticeId === splitView.openId}
+              onPress={() => splitView.openItem(arrival.latestNoticeId)}
             />
           )}
         />

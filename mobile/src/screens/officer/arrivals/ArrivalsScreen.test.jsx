@@ -7,6 +7,7 @@ import {
   PRIMARY_VESSEL,
 } from '../../../../test/builders';
 import { press, renderApp } from '../../../../test/renderApp';
+import { dropConnection } from '../../../../test/stubServer';
 
 function buildArrival(fields) {
   return {
@@ -23,16 +24,30 @@ function buildArrival(fields) {
   };
 }
 
-async function renderArrivals(...arrivals) {
-  const listArrivals = ({ params: { landingPlace } }) => ({
-    ...buildPage(
-      arrivals.filter((arrival) => !landingPlace || arrival.landingPlace === landingPlace),
-    ),
-    landingPlaces: arrivals.map((arrival) => ({ name: arrival.landingPlace, arrivalCount: 1 })),
-  });
-  const app = await renderApp({ user: OFFICER, routes: { 'GET /officer/arrivals': listArrivals } });
+const KESTREL_ARRIVAL = buildArrival({
+  operationId: 'operation-2',
+  vessel: { name: 'Kestrel', mark: 'FQ052' },
+  landingPlace: 'Gladstone',
+});
+
+function buildArrivalsPage(items, fields) {
+  const landingPlaces = ['Bowen', 'Gladstone'].map((name) => ({ name, arrivalCount: 1 }));
+  return { ...buildPage(items), landingPlaces, ...fields };
+}
+
+async function openArrivals(reply) {
+  const app = await renderApp({ user: OFFICER, routes: { 'GET /officer/arrivals': reply } });
   await app.openTab('Arrivals');
   return app;
+}
+
+function renderArrivals(...arrivals) {
+  return openArrivals(buildArrivalsPage(arrivals));
+}
+
+async function filterByGladstone() {
+  await press('Landing place: All landing places');
+  await press(/Gladstone/, 'radio');
 }
 
 test('a boat shows its landing place, the time left and what is on board', async () => {
@@ -63,18 +78,36 @@ test('an amendment shows the previous landing place', async () => {
   expect(await screen.findByText('Changed from Mackay')).toBeOnTheScreen();
 });
 
-test('the filter keeps the boats of one landing place', async () => {
-  const vessel = { name: 'Kestrel', mark: 'FQ052' };
-  await renderArrivals(
-    buildArrival(),
-    buildArrival({ operationId: 'operation-2', vessel, landingPlace: 'Gladstone' }),
-  );
+test('the filter keeps the boats of one landing place, also offline', async () => {
+  const app = await renderArrivals(buildArrival(), KESTREL_ARRIVAL);
+  await screen.findByText('Coral Dawn');
+  await app.setIsConnected(false);
 
-  await press('Landing place: All landing places');
-  await press(/Gladstone/, 'radio');
+  await filterByGladstone();
 
   expect(await screen.findByText('Kestrel')).toBeOnTheScreen();
   expect(screen.queryByText('Coral Dawn')).toBeNull();
+});
+
+test('the filter finds a boat beyond the loaded pages', async () => {
+  await openArrivals(({ params }) => {
+    if (params.landingPlace) return buildArrivalsPage([KESTREL_ARRIVAL]);
+    return params.cursor
+      ? dropConnection()
+      : buildArrivalsPage([buildArrival()], { nextCursor: '30' });
+  });
+
+  await filterByGladstone();
+
+  expect(await screen.findByText('Kestrel')).toBeOnTheScreen();
+});
+
+test('the note about boats with no landing time opens Trackers', async () => {
+  await renderArrivals(buildArrival());
+
+  await press(/no landing time/);
+
+  expect(await screen.findByRole('heading', { name: 'Trackers' })).toBeOnTheScreen();
 });
 
 test('a boat opens its latest notice', async () => {

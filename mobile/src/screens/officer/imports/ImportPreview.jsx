@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../components/Banner';
 import { CountTile, CountTileRow } from '../../../components/CountTile';
+import { EmptyState } from '../../../components/EmptyState';
 import { ItemList } from '../../../components/ItemList';
 import { ListRow, RowCard } from '../../../components/ListRow';
 
@@ -23,7 +24,7 @@ function ChangeRow({ change }) {
   return <ListRow title={t('imports.changeTitle', change)} subtitle={change.description} />;
 }
 
-function Verdict({ report }) {
+function SummaryBanner({ report }) {
   const { t } = useTranslation();
   const { errors, changes, invitationCount } = report;
   if (errors.length > 0) {
@@ -59,6 +60,11 @@ export function ImportPreview({ fileName, report }) {
       renderItem={(item) =>
         groupName === 'errors' ? <ErrorRow error={item} /> : <ChangeRow change={item} />
       }
+      empty={
+        groupName && (
+          <EmptyState icon="list-outline" tone="neutral" title={t('imports.emptyGroup')} />
+        )
+      }
       header={
         <>
           <RowCard>
@@ -68,7 +74,7 @@ export function ImportPreview({ fileName, report }) {
               subtitle={unchangedCount > 0 && t('imports.unchanged', { count: unchangedCount })}
             />
           </RowCard>
-          <Verdict report={report} />
+          <SummaryBanner report={report} />
           {ignoredColumns.length > 0 && (
             <Banner
               tone="warning"

@@ -2,12 +2,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
-import { Chip, ChipRow } from '../../../components/Chip';
 import { EmptyState } from '../../../components/EmptyState';
 import { IconButton } from '../../../components/IconButton';
 import { Screen, ScreenFrame } from '../../../components/Screen';
 import { useErrorText } from '../../../hooks/useApi';
 import { useImport } from '../../../hooks/useImport';
+import { ChipGroup } from '../shared/ChipGroup';
 import { ImportGuide } from './ImportGuide';
 import { ImportPreview } from './ImportPreview';
 
@@ -100,16 +100,13 @@ export function ImportScreen({ navigation }) {
   }
   return (
     <Screen title={t('imports.title')} footer={footer}>
-      <ChipRow role="radiogroup" aria-label={t('imports.kind')}>
-        {KINDS.map((option) => (
-          <Chip
-            key={option}
-            label={t(`imports.${option}.name`)}
-            isSelected={option === kind}
-            onPress={() => selectKind(option)}
-          />
-        ))}
-      </ChipRow>
+      <ChipGroup
+        label={t('imports.kind')}
+        values={KINDS}
+        getLabel={(value) => t(`imports.${value}.name`)}
+        selectedValue={kind}
+        onSelect={selectKind}
+      />
       <ImportGuide kind={kind} />
     </Screen>
   );

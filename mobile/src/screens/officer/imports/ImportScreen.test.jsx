@@ -51,6 +51,20 @@ test('a previewed file is imported', async () => {
   expect(await screen.findByRole('heading', { name: '1 row imported' })).toBeOnTheScreen();
 });
 
+test('a quota file is imported as quota', async () => {
+  const { server } = await openImport({
+    'POST /officer/imports/quota/preview': buildReport(),
+    'POST /officer/imports/quota': buildReport(),
+  });
+  await press('Quota', 'radio');
+  await press('Choose a CSV file');
+
+  await press('Import 1 row');
+
+  await screen.findByRole('heading', { name: '1 row imported' });
+  expect(server.listBodies('POST /officer/imports/quota')).toHaveLength(1);
+});
+
 test('an error is listed by row and column, and blocks the import', async () => {
   const errors = [{ row: 7, column: 'Expiry', value: '6/30/2028', message: 'Put the day first.' }];
 

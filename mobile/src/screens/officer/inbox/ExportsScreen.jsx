@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -9,26 +8,13 @@ import { ListRow } from '../../../components/ListRow';
 import { Screen } from '../../../components/Screen';
 import { SwitchRow } from '../../../components/SwitchRow';
 import { EMPTY_FILTERS, toInboxParams } from '../../../domain/inbox';
-import { toBrisbaneDate } from '../../../domain/time';
-import { useShareDownload } from '../../../hooks/useApi';
-import { useRuntime } from '../../../hooks/useRuntime';
+import { useExport } from '../../../hooks/useExport';
 import { FilterBar } from './FilterBar';
 
-/** `name` is the last segment of the export's API path. `children` set its `params`. */
+/** `name` is that of `useExport`. `children` set its `params`. */
 function ExportCard({ name, icon, params, children }) {
   const { t } = useTranslation();
-  const { clock } = useRuntime();
-  const download = useMutation({ mutationFn: useShareDownload() });
-
-  function startDownload() {
-    download.mutate({
-      path: `/officer/exports/${name}`,
-      params,
-      fileName: `${name}-${toBrisbaneDate(clock.getNowMs())}.csv`,
-      mimeType: 'text/csv',
-    });
-  }
-
+  const download = useExport(name);
   return (
     <Card style={styles.card}>
       <ListRow
@@ -42,7 +28,7 @@ function ExportCard({ name, icon, params, children }) {
         icon="download-outline"
         label={t(`inbox.exports.${name}.submit`)}
         isLoading={download.isPending}
-        onPress={startDownload}
+        onPress={() => download.mutate(params)}
       />
     </Card>
   );

@@ -1,11 +1,9 @@
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { ChipRow } from '../../../components/Chip';
 import { Icon } from '../../../components/Icon';
 import { IconTile } from '../../../components/IconTile';
 import { SpacedRow } from '../../../components/SpacedRow';
-import { StatusPill } from '../../../components/StatusPill';
 import { FlagPill } from '../../../components/submission/Flags';
 import { useSubmissionDescriber } from '../../../components/submission/useSubmissionDescriber';
 import { Touchable } from '../../../components/Touchable';
@@ -14,11 +12,16 @@ import { getSubmissionKind } from '../../../domain/submissions';
 import { formatClockTime, toBrisbaneDate, toMs } from '../../../domain/time';
 import { useNow } from '../../../hooks/useNow';
 import { useTimeText } from '../../../hooks/useTimeText';
-import { createThemedStyles, useTheme } from '../../../theme';
+import { useTheme } from '../../../theme';
+import { LandingPill } from '../shared/LandingPill';
 import { ReviewStatePill } from './ReviewStatePill';
 
+/** Keeps a line from breaking between a number and its unit. */
+function attachUnits(text) {
+  return text.replace(/(\d) (am|pm|kg)\b/g, '$1\u00a0$2');
+}
+
 function SelectionMark({ isSelected, isSelectable }) {
-  const styles = useStyles();
   return (
     <View style={styles.mark}>
       {isSelectable && (
@@ -47,13 +50,10 @@ function getPressProps(submission, selection, onOpen) {
   };
 }
 
-/** `isOpen` marks the row whose detail is beside the list. */
-export function InboxRow({ submission, selection, isOpen, onOpen }) {
-  const { t } = useTranslation();
-  const styles = useStyles();
+export function InboxRow({ submission, selection, onOpen }) {
   const { isCompact } = useTheme();
   const nowMs = useNow();
-  const { formatDay, formatDuration } = useTimeText();
+  const { formatDay } = useTimeText();
   const { title, icon, summary } = useSubmissionDescriber()(submission);
   const { id, vessel, fisherName, flags, content, receivedAt } = submission;
 
@@ -67,7 +67,6 @@ export function InboxRow({ submission, selection, isOpen, onOpen }) {
 
   return (
     <Touchable style={styles.row} {...getPressProps(submission, selection, onOpen)}>
-      {isOpen && <View style={styles.openMarker} />}
       {selection.isActive && (
         <SelectionMark
           isSelected={selection.selectedIds.includes(id)}
@@ -89,17 +88,11 @@ export function InboxRow({ submission, selection, isOpen, onOpen }) {
           </AppText>
         </SpacedRow>
         <AppText variant="secondary" color="textMuted">
-          {hasSummary ? `${sender} · ${summary}` : sender}
+          {hasSummary ? `${sender} · ${attachUnits(summary)}` : sender}
         </AppText>
         {(landingInMs > 0 || hasStatePill || flags.length > 0) && (
           <ChipRow style={styles.pills}>
-            {landingInMs > 0 && (
-              <StatusPill
-                tone="danger"
-                icon="flash-outline"
-                label={t('arrivals.landingIn', { duration: formatDuration(landingInMs) })}
-              />
-            )}
+            {landingInMs > 0 && <LandingPill remainingMs={landingInMs} isEmergency />}
             {hasStatePill && <ReviewStatePill submission={submission} />}
             {flags.map((flag) => (
               <FlagPill key={flag} flag={flag} />
@@ -111,19 +104,10 @@ export function InboxRow({ submission, selection, isOpen, onOpen }) {
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-start', gap: 12, paddingVertical: 12 },
-  openMarker: {
-    position: 'absolute',
-    top: 12,
-    bottom: 12,
-    left: -11,
-    width: 4,
-    borderRadius: 2,
-    backgroundColor: colors.primary,
-  },
   mark: { width: 44, height: 44, alignItems: 'center', justifyContent: 'center' },
   text: { flex: 1 },
   title: { flexShrink: 1 },
   pills: { marginTop: 6, gap: 6 },
-}));
+});

@@ -14,11 +14,13 @@ import {
 } from '../../../domain/inbox';
 import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
 import { useInbox, useInboxCounts } from '../../../hooks/useInbox';
+import { LivePill } from '../shared/LivePill';
+import { SplitViewRow } from '../shared/SplitView';
+import { StaleDataBanner } from '../shared/StaleDataBanner';
 import { FilterBar } from './FilterBar';
 import { InboxCountTiles } from './InboxCountTiles';
 import { InboxRow } from './InboxRow';
-import { LivePill, StaleDataLabel } from './LiveStatus';
-import { ReviewSplitView, useReviewPane } from './ReviewSplitView';
+import { ReviewSplitView, useReviewSplitView } from './ReviewSplitView';
 import { SelectionBanner, SelectionFooter, SelectionToggle } from './SelectionControls';
 import { useInboxSelection } from './useInboxSelection';
 
@@ -52,10 +54,11 @@ export function InboxScreen({ navigation }) {
   const [filters, setFilters] = useState(EMPTY_FILTERS);
   const [searchText, setSearchText] = useState('');
   const appliedSearchText = useDebouncedValue(searchText);
-  const { query, items } = useInbox(toInboxParams(filters, appliedSearchText));
+  const inboxParams = toInboxParams(filters, appliedSearchText);
+  const { query, items } = useInbox(inboxParams);
   const countsQuery = useInboxCounts();
   const selection = useInboxSelection(items);
-  const pane = useReviewPane();
+  const splitView = useReviewSplitView(inboxParams);
 
   function showAll() {
     setFilters(EMPTY_FILTERS);
@@ -74,7 +77,14 @@ export function InboxScreen({ navigation }) {
       }
       footer={selection.isActive && <SelectionFooter selection={selection} />}
     >
-      <ReviewSplitView pane={pane}>
+      <ReviewSplitView
+        splitView={splitView}
+        placeholder={{
+          icon: 'document-text-outline',
+          title: t('inbox.pane.title'),
+          hint: t('inbox.pane.hint'),
+        }}
+      >
         <ItemList
           query={query}
           items={items}
@@ -92,26 +102,29 @@ export function InboxScreen({ navigation }) {
                 searchText={searchText}
                 onChangeSearchText={setSearchText}
               >
-                <Chip
-                  icon="download-outline"
-                  label={t('inbox.exports.open')}
-                  onPress={() => navigation.navigate('Exports', { filters, searchText })}
-                />
+                {items.length > 0 && (
+                  <Chip
+                    icon="download-outline"
+                    label={t('inbox.exports.open')}
+                    onPress={() => navigation.navigate('Exports', { filters, searchText })}
+                  />
+                )}
               </FilterBar>
               <SelectionBanner selection={selection} />
-              <StaleDataLabel query={query} />
+              <StaleDataBanner query={query} />
             </>
           }
           empty={
             <EmptyInbox filters={filters} searchText={appliedSearchText} onShowAll={showAll} />
           }
           renderItem={(submission) => (
-            <InboxRow
-              submission={submission}
-              selection={selection}
-              isOpen={submission.id === pane.submissionId}
-              onOpen={() => pane.openSubmission(submission.id)}
-            />
+            <SplitViewRow isOpen={submission.id === splitView.openId}>
+              <InboxRow
+                submission={submission}
+                selection={selection}
+                onOpen={() => splitView.openItem(submission.id)}
+              />
+            </SplitViewRow>
           )}
         />
       </ReviewSplitView>

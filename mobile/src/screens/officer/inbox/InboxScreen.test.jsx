@@ -9,7 +9,8 @@ import {
 import { pickTime, press, renderApp, typeText } from '../../../../test/renderApp';
 import { dropConnection } from '../../../../test/stubServer';
 
-const LIST_ROUTE = 'GET /officer/submissions';
+const LIST_PATH = '/officer/submissions';
+const LIST_ROUTE = `GET ${LIST_PATH}`;
 const BULK_ROUTE = 'POST /officer/submissions/acknowledge';
 
 function buildNotice(weightKg, fields, content) {
@@ -26,6 +27,12 @@ function renderInbox(submissions, routes = {}) {
       ...routes,
     },
   });
+}
+
+/** The cache is written to storage at most once a second. */
+function waitUntilCached({ services }, path) {
+  const readCache = () => services.asyncStorage.getItem(`landfall/cache/${OFFICER.id}`);
+  return waitFor(async () => expect(await readCache()).toContain(`"${path}"`), { timeout: 5000 });
 }
 
 function getLastListParams({ server }) {
@@ -77,14 +84,66 @@ describe('list', () => {
     expect(await screen.findByText(/250 kg/)).toBeOnTheScreen();
   });
 
+  test('a failed refresh keeps the rows, and can be retried', async () => {
+    const app = await renderInbox([buildNotice(250)]);
+    app.server.routes[LIST_ROUTE] = dropConnection;
+    await app.publishTopics(['submissions']);
+    await screen.findByText(/Tap to try again/);
+    app.server.routes[LIST_ROUTE] = buildPage([buildNotice(300)]);
+
+    await press(/Not up to date/);
+
+    expect(await screen.findByText(/300 kg/)).toBeOnTheScreen();
+  });
+
   test('offline, the loaded rows stay with their age', async () => {
     const app = await renderInbox([buildNotice(250)]);
 
     await app.setIsConnected(false);
 
-    expect(await screen.findByText('Synced just now')).toBeOnTheScreen();
+    expect(await screen.findByText(/Last synced just now/)).toBeOnTheScreen();
     expect(screen.getByText(/250 kg/)).toBeOnTheScreen();
   });
+});
+
+describe('after a restart without signal', () => {
+  async function restartOffline() {
+    const app = await renderInbox([buildNotice(250, { flags: ['over_quota'] })]);
+    await waitUntilCached(app, LIST_PATH);
+    await waitUntilCached(app, `${LIST_PATH}/counts`);
+    await app.setIsConnected(false);
+    await app.restart();
+  }
+
+  test('the rows are listed', async () => {
+    await restartOffline();
+
+    expect(await screen.findByText(/250 kg/)).toBeOnTheScreen();
+  });
+
+  test('the counts are shown', async () => {
+    await restartOffline();
+
+    expect(await screen.findByRole('button', { name: /Flagged/ })).toHaveTextContent(/^7/);
+  });
+
+  test('a row that was never opened can be read', async () => {
+    await restartOffline();
+
+    await press(/250 kg/);
+
+    expect(await screen.findByText(/past the season’s allocation/)).toBeOnTheScreen();
+  });
+});
+
+test('an acknowledged submission leads to the next one to review', async () => {
+  const acknowledged = buildNotice(100, { state: 'acknowledged' });
+  await renderInbox([acknowledged, buildNotice(200, { receiptNo: 'LF-0004-8214' })]);
+  await press(/100 kg/);
+
+  await press('Next to review');
+
+  expect(await screen.findByRole('heading', { name: 'LF-0004-8214' })).toBeOnTheScreen();
 });
 
 describe('filters', () => {
@@ -197,7 +256,7 @@ describe('bulk acknowledgement', () => {
 
 describe('exports', () => {
   test('the export of submissions starts with the filters of the inbox', async () => {
-    const { services } = await renderInbox([]);
+    const { services } = await renderInbox([buildNotice(250)]);
     await press(/Emergency/);
 
     await press('Export');

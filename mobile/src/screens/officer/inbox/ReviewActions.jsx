@@ -4,14 +4,16 @@ import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { ButtonRow } from '../../../components/ButtonRow';
 import { useErrorText } from '../../../hooks/useApi';
-import { useReviewAction } from '../../../hooks/useInbox';
+import { useNextToReview, useReviewAction } from '../../../hooks/useInbox';
 import { QuerySheet } from './QuerySheet';
 
-export function ReviewActions({ submission }) {
+/** With the `inboxParams` of the list it came from, an acknowledged submission leads to the next. */
+export function ReviewActions({ submission, inboxParams, onOpenNext }) {
   const { t } = useTranslation();
   const getErrorText = useErrorText();
   const [isQuerying, setIsQuerying] = useState(false);
   const acknowledgement = useReviewAction(submission.id, 'acknowledge');
+  const nextSubmission = useNextToReview(submission, inboxParams);
   const canAcknowledge = submission.state !== 'acknowledged';
   return (
     <>
@@ -31,6 +33,9 @@ export function ReviewActions({ submission }) {
             isLoading={acknowledgement.isPending}
             onPress={() => acknowledgement.mutate()}
           />
+        )}
+        {!canAcknowledge && nextSubmission && (
+          <Button label={t('inbox.next')} onPress={() => onOpenNext(nextSubmission.id)} />
         )}
       </ButtonRow>
       {isQuerying && <QuerySheet submission={submission} onClose={() => setIsQuerying(false)} />}

@@ -103,7 +103,7 @@ export function SubmissionReview({ submission, onOpenSubmission }) {
       {supersededById && (
         <Banner
           text={t('inbox.detail.replaced')}
-          onPress={() => openOtherSubmission(versions[versions.length - 1])}
+          onPress={() => onOpenSubmission(versions[versions.length - 1]?.id ?? supersededById)}
         />
       )}
       <FlagBanners flags={submission.flags} />

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Chip, ChipRow } from '../../../components/Chip';
+import { StyleSheet } from 'react-native';
 import { EmptyState } from '../../../components/EmptyState';
 import { Icon } from '../../../components/Icon';
 import { ItemList } from '../../../components/ItemList';
@@ -8,42 +8,35 @@ import { SearchBox } from '../../../components/SearchBox';
 import { Touchable } from '../../../components/Touchable';
 import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
 import { usePeople } from '../../../hooks/usePeople';
-import { createThemedStyles } from '../../../theme';
-import { StaleDataBanner } from '../admin/StaleDataBanner';
+import { ChipGroup } from '../shared/ChipGroup';
+import { SplitViewRow } from '../shared/SplitView';
+import { StaleDataBanner } from '../shared/StaleDataBanner';
 import { PersonSummary } from './PersonSummary';
 
-const ROLE_FILTERS = ['all', 'fisher', 'officer'];
+const ROLE_FILTERS = [undefined, 'fisher', 'officer'];
 
-export function PeopleList({ selectedId, onSelect }) {
+export function PeopleList({ openId, onOpen }) {
   const { t } = useTranslation();
-  const styles = useStyles();
   const [searchText, setSearchText] = useState('');
-  const [roleFilter, setRoleFilter] = useState('all');
+  const [role, setRole] = useState();
   const search = useDebouncedValue(searchText);
-  const { query, items } = usePeople({
-    search,
-    role: roleFilter === 'all' ? undefined : roleFilter,
-  });
+  const { query, items } = usePeople({ search, role });
   const emptyKey = search ? 'people.noMatches' : 'people.noFishers';
 
   return (
     <ItemList
       query={query}
       items={items}
-      extraData={selectedId}
       header={
         <>
           <SearchBox label={t('people.search')} value={searchText} onChangeText={setSearchText} />
-          <ChipRow role="radiogroup" aria-label={t('people.role')}>
-            {ROLE_FILTERS.map((filter) => (
-              <Chip
-                key={filter}
-                label={t(`people.filters.${filter}`)}
-                isSelected={filter === roleFilter}
-                onPress={() => setRoleFilter(filter)}
-              />
-            ))}
-          </ChipRow>
+          <ChipGroup
+            label={t('people.role')}
+            values={ROLE_FILTERS}
+            getLabel={(filter) => t(`people.filters.${filter ?? 'all'}`)}
+            selectedValue={role}
+            onSelect={setRole}
+          />
           <StaleDataBanner query={query} />
         </>
       }
@@ -55,24 +48,17 @@ export function PeopleList({ selectedId, onSelect }) {
         />
       }
       renderItem={(person) => (
-        <Touchable
-          onPress={() => onSelect(person.id)}
-          style={[styles.row, person.id === selectedId && styles.selectedRow]}
-        >
-          <PersonSummary person={person} isInList />
-          <Icon name="chevron-forward" />
-        </Touchable>
+        <SplitViewRow isOpen={person.id === openId}>
+          <Touchable onPress={() => onOpen(person.id)} style={styles.row}>
+            <PersonSummary person={person} isInList />
+            <Icon name="chevron-forward" />
+          </Touchable>
+        </SplitViewRow>
       )}
     />
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 8, paddingVertical: 12 },
-  selectedRow: {
-    marginLeft: -16,
-    paddingLeft: 12,
-    borderLeftWidth: 4,
-    borderColor: colors.primary,
-  },
-}));
+});

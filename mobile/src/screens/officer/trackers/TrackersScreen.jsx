@@ -6,25 +6,20 @@ import { EmptyState } from '../../../components/EmptyState';
 import { ItemList } from '../../../components/ItemList';
 import { ScreenFrame } from '../../../components/Screen';
 import { SearchBox } from '../../../components/SearchBox';
-import { isSyncStale } from '../../../domain/tracker';
 import { BOARD_FILTERS, filterBoardItems } from '../../../domain/trackerBoard';
-import { useNow } from '../../../hooks/useNow';
 import { useTimeText } from '../../../hooks/useTimeText';
 import { useTrackerBoard } from '../../../hooks/useTracker';
-import { LivePill } from '../inbox/LiveStatus';
+import { LivePill } from '../shared/LivePill';
+import { SplitView, SplitViewRow, useSplitView } from '../shared/SplitView';
+import { StaleDataBanner } from '../shared/StaleDataBanner';
+import { VesselPane, VesselSheet } from './VesselDetails';
 import { VesselRow } from './VesselRow';
-import { VesselSheet } from './VesselSheet';
 
 const FILTER_TONES = { overdue: 'danger', silent: 'warning', reporting: 'success' };
 
-function BoardBanner({ board }) {
+function FeedBanner({ board }) {
   const { t } = useTranslation();
   const { formatShortTime } = useTimeText();
-  const nowMs = useNow();
-  if (isSyncStale(board.checkedAt, nowMs)) {
-    const text = t('tracker.board.stale', { time: formatShortTime(board.checkedAt) });
-    return <Banner tone="warning" icon="cloud-offline-outline" text={text} />;
-  }
   if (board.feedState === 'running') return null;
   const key = `tracker.board.feed.${board.outageStartedAt ? board.feedState : 'notStarted'}`;
   const time = board.outageStartedAt && formatShortTime(board.outageStartedAt);
@@ -43,14 +38,16 @@ export function TrackersScreen() {
   const query = useTrackerBoard();
   const [filterName, setFilterName] = useState(null);
   const [searchText, setSearchText] = useState('');
-  const [openVesselId, setOpenVesselId] = useState(null);
+  const [sheetVesselId, setSheetVesselId] = useState(null);
+  const { openId, openItem } = useSplitView(setSheetVesselId);
   const items = query.data?.items ?? [];
-  const openItem = items.find((item) => item.vessel.id === openVesselId);
+  const paneItem = items.find((item) => item.vessel.id === openId);
+  const sheetItem = items.find((item) => item.vessel.id === sheetVesselId);
   const emptyKey = items.length === 0 ? 'tracker.board.empty' : 'tracker.board.noMatches';
 
   const header = query.data && (
     <>
-      <BoardBanner board={query.data} />
+      <FeedBanner board={query.data} />
       {items.length > 0 && (
         <>
           <CountTileRow>
@@ -72,28 +69,40 @@ export function TrackersScreen() {
           />
         </>
       )}
+      <StaleDataBanner query={query} />
     </>
   );
 
   return (
     <ScreenFrame title={t('navigation.Trackers')} leading="menu" trailing={<LivePill />}>
-      <ItemList
-        query={query}
-        items={filterBoardItems(items, filterName, searchText)}
-        keyExtractor={(item) => item.vessel.id}
-        header={header}
-        renderItem={(item) => (
-          <VesselRow item={item} onPress={() => setOpenVesselId(item.vessel.id)} />
-        )}
-        empty={
-          <EmptyState
-            icon="boat-outline"
-            title={t(`${emptyKey}.title`)}
-            hint={t(`${emptyKey}.hint`)}
-          />
-        }
-      />
-      {openItem && <VesselSheet item={openItem} onClose={() => setOpenVesselId(null)} />}
+      <SplitView
+        detail={paneItem && <VesselPane key={openId} item={paneItem} />}
+        placeholder={{
+          icon: 'radio-outline',
+          title: t('tracker.board.pane.title'),
+          hint: t('tracker.board.pane.hint'),
+        }}
+      >
+        <ItemList
+          query={query}
+          items={filterBoardItems(items, filterName, searchText)}
+          keyExtractor={(item) => item.vessel.id}
+          header={header}
+          renderItem={(item) => (
+            <SplitViewRow isOpen={item.vessel.id === openId}>
+              <VesselRow item={item} onPress={() => openItem(item.vessel.id)} />
+            </SplitViewRow>
+          )}
+          empty={
+            <EmptyState
+              icon="boat-outline"
+              title={t(`${emptyKey}.title`)}
+              hint={t(`${emptyKey}.hint`)}
+            />
+          }
+        />
+      </SplitView>
+      {sheetItem && <VesselSheet item={sheetItem} onClose={() => setSheetVesselId(null)} />}
     </ScreenFrame>
   );
 }

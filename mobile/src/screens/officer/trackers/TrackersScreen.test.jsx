@@ -72,10 +72,13 @@ test('a feed outage is announced', async () => {
   expect(await screen.findByRole('alert', { name: /Feed outage/ })).toBeOnTheScreen();
 });
 
-test('an old sync is not shown as current', async () => {
-  await openBoard(buildBoard({ checkedAt: getTimeFromNow(-10) }));
+test('offline, the board is not shown as current', async () => {
+  const app = await openBoard();
+  await screen.findByText(/Sea Wren/);
 
-  expect(await screen.findByText(/how things stood at the last sync/)).toBeOnTheScreen();
+  await app.setIsConnected(false);
+
+  expect(await screen.findByText(/Last synced just now/)).toBeOnTheScreen();
 });
 
 test('a live update refreshes the list', async () => {

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 import { buildAuthorities, buildPage, getTimeFromNow, OFFICER } from '../../../../test/builders';
 import { press, renderApp, typeText } from '../../../../test/renderApp';
@@ -109,6 +109,27 @@ describe('adding a person', () => {
     await submitPerson(buildRefusal(409, 'Refused', { email: 'Already taken.' }));
 
     expect(await screen.findByText('Already taken.')).toBeOnTheScreen();
+  });
+});
+
+describe('licences', () => {
+  test('a licence row opens that licence', async () => {
+    const { server } = await openPerson();
+    const { id } = MIA.licences.find(({ number }) => number === 'PL20001');
+
+    await press(/PL20001/);
+
+    await waitFor(() =>
+      expect(server.listBodies(`GET /officer/authorities/${id}`)).toHaveLength(1),
+    );
+  });
+
+  test('a new licence starts with the person as its holder', async () => {
+    await openPerson();
+
+    await press('Issue a licence');
+
+    expect(await screen.findByRole('button', { name: 'Holder: Mia Nguyen' })).toBeOnTheScreen();
   });
 });
 

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { HEADER_MAX_TEXT_SCALE } from '../../../components/ScreenHeader';
 import { StatusPill } from '../../../components/StatusPill';
-import { SyncLabel } from '../../../components/SyncLabel';
 import { useConnection } from '../../../hooks/useRuntime';
 
 const APPEARANCES = {
@@ -10,27 +9,20 @@ const APPEARANCES = {
   offline: { tone: 'warning', icon: 'cloud-offline-outline' },
 };
 
-function useLiveStatus() {
-  const { isConnected, isLive } = useConnection();
+function getLiveStatus({ isConnected, isLive }) {
   if (!isConnected) return 'offline';
   return isLive ? 'live' : 'connecting';
 }
 
-/** For a header: whether changes appear by themselves. */
+/** For the header of a tab: whether changes appear by themselves. */
 export function LivePill() {
   const { t } = useTranslation();
-  const status = useLiveStatus();
+  const status = getLiveStatus(useConnection());
   return (
     <StatusPill
       {...APPEARANCES[status]}
-      label={t(`inbox.live.${status}`)}
+      label={t(`officer.live.${status}`)}
       maxScale={HEADER_MAX_TEXT_SCALE}
     />
   );
-}
-
-/** The age of the query's data, shown only while that data may be out of date. */
-export function StaleDataLabel({ query }) {
-  const isCurrent = useLiveStatus() === 'live' && !query.isError;
-  return isCurrent ? null : <SyncLabel query={query} />;
 }
