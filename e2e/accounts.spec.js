@@ -107,3 +107,21 @@ test('an officer fixes a bad row and imports 1,500 licences', async ({
   const { licences } = await officer.api.get(`/officer/users/${holder.userId}`);
   expect(licences.filter(({ type }) => type === 'primary')).toHaveLength(1500);
 });
+
+test('imported quota reaches the fisher', async ({ page, createAccount, logIn }) => {
+  const fisher = await createAccount('fisher');
+  const { number } = fisher.licences.find(({ type }) => type === 'primary');
+  await logIn(await createAccount('officer'));
+  await openAdminItem(page, 'Import');
+  await page.getByRole('radio', { name: 'Quota' }).click();
+  await chooseCsvFile(page, [
+    'Licence number,Category,Allocation kg,Reason',
+    `${number},Coral trout,"1,250",Leased from another licence`,
+  ]);
+
+  await page.getByRole('button', { name: 'Import 1 row' }).click();
+
+  await page.getByRole('heading', { name: '1 row imported' }).waitFor();
+  const { items } = await fisher.api.get('/me/quota');
+  expect(items).toContainEqual(expect.objectContaining({ category: 'CT', allocationKg: 1250 }));
+});

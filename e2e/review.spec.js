@@ -1,8 +1,8 @@
 import { readFile } from 'node:fs/promises';
 import { openInboxSubmission, searchInbox, sendQuery } from './steps/review';
 import { expect, test } from './support/fixtures';
+import { TABLET_VIEWPORT } from './support/tablet';
 
-const TABLET_VIEWPORT = { width: 1024, height: 768 };
 const HOUR_MS = 3_600_000;
 
 function getPrimaryVessel(fisher) {
@@ -92,6 +92,46 @@ test('on a tablet, the list shows what is done in the detail beside it', async (
   await page.getByRole('button', { name: 'Acknowledge', exact: true }).click();
 
   await expect(page.getByRole('button', { name: /Coral Dawn.*Acknowledged/ })).toBeVisible();
+});
+
+test('after a restart without signal, an inbox row can still be read', async ({
+  page,
+  createAccount,
+  logIn,
+  network,
+}) => {
+  const { receiptNo } = await lodgePreTripNotice(await createAccount('fisher'), {
+    landingPlace: 'Offline Jetty',
+  });
+  await logIn(await createAccount('officer'));
+  await page.waitForFunction(
+    (text) => JSON.stringify(globalThis.localStorage).includes(text),
+    receiptNo,
+  );
+  await network.goOffline();
+  await page.reload();
+
+  await page.getByRole('button', { name: /Offline Jetty/ }).click();
+
+  await expect(page.getByRole('heading', { name: receiptNo })).toBeVisible();
+});
+
+test('an officer works through the submissions to review without going back', async ({
+  page,
+  createAccount,
+  logIn,
+}) => {
+  const fisher = await createAccount('fisher');
+  const olderReceipt = await lodgePreTripNotice(fisher);
+  await lodgePreTripNotice(fisher);
+  await logIn(await createAccount('officer'));
+  await page.getByRole('button', { name: /To review/ }).click();
+  await openInboxSubmission(page, getPrimaryVessel(fisher).mark, /Pre-trip notice/);
+
+  await page.getByRole('button', { name: 'Acknowledge', exact: true }).click();
+  await page.getByRole('button', { name: 'Next to review' }).click();
+
+  await expect(page.getByRole('heading', { name: olderReceipt.receiptNo })).toBeVisible();
 });
 
 test('an amendment moves an arrival to its new landing place', async ({

@@ -7,12 +7,7 @@ import {
   submitCode,
 } from '../steps/accounts';
 import { expect, test } from '../support/screenshots';
-
-const TABLET_VARIANT = {
-  name: 'tablet',
-  colorScheme: 'light',
-  viewport: { width: 1024, height: 768 },
-};
+import { TABLET_OPTIONS } from '../support/tablet';
 
 test('codes', async ({ page, captureScreen }) => {
   await page.goto('/');
@@ -60,6 +55,9 @@ test('import', async ({ page, createAccount, logIn, captureScreen, textScale }) 
   await logIn(await createAccount('officer'));
   await openAdminItem(page, 'Import');
   await captureScreen('import');
+  await page.getByRole('radio', { name: 'Quota' }).click();
+  await captureScreen('import-quota');
+  await page.getByRole('radio', { name: 'Licences' }).click();
   await chooseCsvFile(page, [
     header,
     `PL7001,primary,${holder},6/30/2090,RQ`,
@@ -81,9 +79,10 @@ test('import', async ({ page, createAccount, logIn, captureScreen, textScale }) 
 });
 
 test.describe('tablet', () => {
-  test.use({ variants: [TABLET_VARIANT], viewport: TABLET_VARIANT.viewport, textScale: 1 });
+  test.use(TABLET_OPTIONS);
 
-  test('people and import', async ({ page, seededAccounts, logIn, captureScreen }) => {
+  test('people and import', async ({ page, seededAccounts, logIn, captureScreen, textScale }) => {
+    test.skip(textScale > 1, 'The tablet variant is captured once.');
     await logIn(seededAccounts.officer);
     await openAdminItem(page, 'People');
     await page

@@ -15,10 +15,10 @@ export function useArrivals(landingPlace) {
     enabled: isFilteredByServer,
     placeholderData: undefined,
   });
-  const { query, items } = isFilteredByServer ? filteredList : unfilteredList;
-  return {
-    query,
-    items: items.filter((item) => landingPlace === null || item.landingPlace === landingPlace),
-    landingPlaces: unfilteredList.query.data?.pages[0].landingPlaces ?? [],
-  };
+  const landingPlaces = unfilteredList.query.data?.pages[0].landingPlaces ?? [];
+
+  if (landingPlace === null) return { ...unfilteredList, landingPlaces };
+  if (isFilteredByServer) return { ...filteredList, landingPlaces };
+  const items = unfilteredList.items.filter((item) => item.landingPlace === landingPlace);
+  return { ...unfilteredList, items, landingPlaces };
 }

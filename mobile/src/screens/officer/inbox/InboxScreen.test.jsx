@@ -31,8 +31,8 @@ function renderInbox(submissions, routes = {}) {
 
 /** The cache is written to storage at most once a second. */
 function waitUntilCached({ services }, path) {
-  const readCache = () => services.asyncStorage.getItem(`landfall/cache/${OFFICER.id}`);
-  return waitFor(async () => expect(await readCache()).toContain(`"${path}"`), { timeout: 5000 });
+  const readCache = () => services.storage.entries.get(`landfall/cache/${OFFICER.id}`);
+  return waitFor(() => expect(readCache()).toContain(`"${path}"`), { timeout: 5000 });
 }
 
 function getLastListParams({ server }) {

@@ -1,10 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText } from '../../../components/AppText';
 import { Banner } from '../../../components/Banner';
-import { Button } from '../../../components/Button';
+import { ConfirmSheet } from '../../../components/ConfirmSheet';
 import { ListRow, RowCard } from '../../../components/ListRow';
-import { Sheet } from '../../../components/Sheet';
 import { toBrisbaneDate } from '../../../domain/time';
 import { useErrorText } from '../../../hooks/useApi';
 import { usePersonAction } from '../../../hooks/usePeople';
@@ -32,18 +30,18 @@ function ActionSheet({ person, action, onDone, onClose }) {
   const mutation = usePersonAction(person.id, { onSuccess: onDone });
   const key = `people.actions.${action}`;
   return (
-    <Sheet title={t(`${key}.question`, { name: person.displayName })} onClose={onClose}>
-      <AppText color="textMuted">{t(`${key}.effect`, { email: person.email })}</AppText>
+    <ConfirmSheet
+      title={t(`${key}.question`, { name: person.displayName })}
+      message={t(`${key}.effect`, { email: person.email })}
+      confirmLabel={t(`${key}.confirm`)}
+      confirmVariant={ACTIONS[action].variant}
+      isLoading={mutation.isPending}
+      onConfirm={() => mutation.mutate(action)}
+      onClose={onClose}
+    >
       {person.id === user.id && <Banner tone="warning" text={t('people.ownAccount')} />}
       {mutation.isError && <Banner tone="danger" text={getErrorText(mutation.error)} />}
-      <Button
-        variant={ACTIONS[action].variant}
-        label={t(`${key}.confirm`)}
-        isLoading={mutation.isPending}
-        onPress={() => mutation.mutate(action)}
-      />
-      <Button variant="outline" label={t('common.cancel')} onPress={onClose} />
-    </Sheet>
+    </ConfirmSheet>
   );
 }
 
