@@ -19,6 +19,19 @@ export function getLandedWeights(operation) {
   return landedWeights;
 }
 
+/** Returns a Map of species code to the weight on retained fish notices. */
+export function getRetainedWeights(operation) {
+  return getNoticeWeights(operation, ['retained']);
+}
+
+/** Returns the retained species that have no landed weight, and so cannot be on the record. */
+export function listRetainedOnlyLines(operation) {
+  const landedWeights = getLandedWeights(operation);
+  return [...getRetainedWeights(operation)]
+    .filter(([species]) => !landedWeights.has(species))
+    .map(([species, weightKg]) => ({ species, weightKg }));
+}
+
 /** Returns the balance of each landed or assigned species. A negative `remainingKg` is refused. */
 export function listSpeciesBalances(landedWeights, lines) {
   const assignedWeights = sumWeightsBySpecies(lines);

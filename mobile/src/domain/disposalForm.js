@@ -1,19 +1,26 @@
 /** The values of the disposal form, which holds weights and prices as the typed text. */
 import { array, object, string, ValidationError } from 'yup';
-import { listSpeciesBalances } from './disposal';
+import { listSpeciesBalances, PERSONAL_USE } from './disposal';
 import { buildNumberSchema, weightSchema } from './fieldSchemas';
-import { formatKg, toNumber } from './numbers';
+import { formatKg, sumExactly, toNumber } from './numbers';
 
 const MAX_PRICE_AUD = 10_000_000;
 const MAX_BUYER_NUMBER_LENGTH = 40;
 
-export function buildLineValues(species, weightKg, receiverId = '') {
-  return { species, receiverId, weightKg: weightKg > 0 ? String(weightKg) : '', priceAud: '' };
+export function buildLineValues(species, weightKg) {
+  return { species, receiverId: '', weightKg: weightKg > 0 ? String(weightKg) : '', priceAud: '' };
 }
 
-/** Starts with one line for the whole landed weight of each species. */
-export function buildInitialDisposalValues(landedWeights) {
-  return { lines: [...landedWeights].map(([species, kg]) => buildLineValues(species, kg)) };
+/** Assigns the retained part of each species to personal use, in a line marked `isRetained`. */
+export function buildInitialDisposalValues(landedWeights, retainedWeights) {
+  const lines = [...landedWeights].flatMap(([species, landedKg]) => {
+    const retainedKg = Math.min(retainedWeights.get(species) ?? 0, landedKg);
+    return [
+      buildLineValues(species, sumExactly([landedKg, -retainedKg])),
+      { ...buildLineValues(species, retainedKg), receiverId: PERSONAL_USE, isRetained: true },
+    ];
+  });
+  return { lines: lines.filter((line) => line.weightKg !== '') };
 }
 
 /** Converts `lineValues` to the API's lines. A weight that is not yet readable becomes 0. */

@@ -74,6 +74,7 @@ export function DisposalLineFields({ name, balance, lineNumber, onRemove }) {
           controller={price}
           label={t('disposal.price')}
           aria-label={t('disposal.priceOf', labelValues)}
+          placeholder={t('disposal.pricePlaceholder')}
           icon="logo-usd"
         />
       </View>

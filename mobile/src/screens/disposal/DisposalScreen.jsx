@@ -4,7 +4,7 @@ import { SubmissionFormScreen } from '../../components/form/SubmissionFormScreen
 import { OperationGate } from '../../components/OperationGate';
 import { Screen } from '../../components/Screen';
 import { TripCaption } from '../../components/TripCaption';
-import { getLandedWeights } from '../../domain/disposal';
+import { getLandedWeights, getRetainedWeights } from '../../domain/disposal';
 import {
   buildDisposalSchema,
   buildDisposalSubmission,
@@ -16,6 +16,7 @@ import { useSubmissionForm } from '../../hooks/useSubmissionForm';
 import { NextActionButton } from '../trips/NextActionButton';
 import { DisposalFields } from './DisposalFields';
 import { DisposalReview } from './DisposalReview';
+import { RetainedOnlyNote } from './RetainedOnlyNote';
 
 function DisposalForm({ title, operation }) {
   const { t } = useTranslation();
@@ -23,7 +24,7 @@ function DisposalForm({ title, operation }) {
   const flow = useSubmissionForm({
     title,
     operationId: operation.id,
-    initialValues: buildInitialDisposalValues(landedWeights),
+    initialValues: buildInitialDisposalValues(landedWeights, getRetainedWeights(operation)),
     buildSchema: () => buildDisposalSchema(landedWeights),
     buildSubmissions: (values) => [buildDisposalSubmission(operation, values)],
   });
@@ -36,6 +37,7 @@ function DisposalForm({ title, operation }) {
     >
       <TripCaption operation={operation} />
       <DisposalFields landedWeights={landedWeights} />
+      <RetainedOnlyNote operation={operation} />
     </SubmissionFormScreen>
   );
 }

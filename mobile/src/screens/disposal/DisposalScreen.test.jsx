@@ -20,6 +20,12 @@ function buildLandedOperation() {
   return operation;
 }
 
+function buildRetainingOperation(species, weightKg) {
+  const operation = buildLandedOperation();
+  addSubmission(operation, 'quota_notice', { kind: 'retained', lines: [{ species, weightKg }] });
+  return operation;
+}
+
 function renderForm(operations = [buildLandedOperation()]) {
   return renderApp({ route: ['Disposal'], operations, routes });
 }
@@ -61,6 +67,12 @@ test('the weight that is left to assign follows the typing', async () => {
   expect(screen.getByText('50 kg left to assign')).toBeOnTheScreen();
 });
 
+test('a species is not shown as assigned until it has a receiver', async () => {
+  await renderForm();
+
+  expect(await screen.findByText('Needs a receiver')).toBeOnTheScreen();
+});
+
 test('more than the landed weight is refused', async () => {
   await renderForm();
   await typeText(FIRST_WEIGHT, '250');
@@ -80,6 +92,21 @@ test('the landed weight error goes when another line of the species is reduced',
   await typeText(FIRST_WEIGHT, '150');
 
   expect(screen.queryByText(/is more than the 200 kg/)).toBeNull();
+});
+
+test('retained weight stays with the fisher when one buyer takes the catch', async () => {
+  const { server } = await renderForm([buildRetainingOperation(CORAL_TROUT, 12.5)]);
+  await assignWholeCatch(/Reef Fresh/);
+
+  const { lines } = await sendRecord(server);
+
+  expect(lines).toEqual([buildDisposalLine('B1', 200), buildDisposalLine('personal_use', 12.5)]);
+});
+
+test('a species that was only retained is said to need no receiver', async () => {
+  await renderForm([buildRetainingOperation(REDTHROAT_EMPEROR, 12.5)]);
+
+  expect(await screen.findByText(/Redthroat emperor 12.5 kg.*needs no receiver/)).toBeOnTheScreen();
 });
 
 test('a line needs a receiver', async () => {

@@ -8,17 +8,18 @@ import { StatusPill } from '../../components/StatusPill';
 import { formatKg } from '../../domain/numbers';
 import { useReference } from '../../hooks/useReference';
 
-function getBalanceAppearance(remainingKg) {
+function getBalanceAppearance(remainingKg, isReceiverMissing) {
   if (remainingKg < 0) return { key: 'over', tone: 'danger', icon: 'warning-outline' };
   if (remainingKg > 0) return { key: 'remaining', tone: 'warning', icon: 'pie-chart-outline' };
+  if (isReceiverMissing) return { key: 'noReceiver', tone: 'neutral', icon: 'storefront-outline' };
   return { key: 'complete', tone: 'success', icon: 'checkmark' };
 }
 
 /** A landed species and what is left of it to assign. `children` are its lines. */
-export function SpeciesDisposalCard({ balance, onAddLine, children }) {
+export function SpeciesDisposalCard({ balance, isReceiverMissing, onAddLine, children }) {
   const { t } = useTranslation();
   const speciesName = useReference().getSpeciesName(balance.species);
-  const { key, tone, icon } = getBalanceAppearance(balance.remainingKg);
+  const { key, tone, icon } = getBalanceAppearance(balance.remainingKg, isReceiverMissing);
   const weight = formatKg(Math.abs(balance.remainingKg));
   return (
     <Card style={styles.card}>
