@@ -11,6 +11,7 @@ import { Screen } from '../../components/Screen';
 import { SectionTitle } from '../../components/SectionTitle';
 import { SwitchRow } from '../../components/SwitchRow';
 import { useSettings, useUserScope } from '../../hooks/useRuntime';
+import { ExactAlarmRow, hasExactAlarmSetting } from './ExactAlarmRow';
 import { PermissionRow } from './PermissionRow';
 
 const APPEARANCE_BY_NAME = { system: 'system', light: 'light', dark: 'dark' };
@@ -53,6 +54,7 @@ function FisherSettings() {
       <SectionTitle>{t('settings.permissions.title')}</SectionTitle>
       <RowCard>
         <PermissionRow serviceName="notifications" icon="notifications-outline" />
+        {hasExactAlarmSetting() && <ExactAlarmRow />}
         <PermissionRow serviceName="location" icon="location-outline" />
       </RowCard>
     </>
