@@ -1,6 +1,7 @@
 /** An operation's catch and effort log, which has one entry for each Brisbane date. */
 import { sumExactly } from './numbers';
 import { getLoggedWeights, listEffortDays } from './operations';
+import { isUnsent } from './submissions';
 import { addCalendarDays, countDaysBetween, toBrisbaneDate } from './time';
 
 /** The range is inclusive, and is empty before the date of departure. */
@@ -23,6 +24,10 @@ function listOperationDates(operation, nowMs) {
 export function listMissingDates(operation, nowMs) {
   const loggedDates = new Set(listEffortDays(operation).map((day) => day.content.date));
   return listOperationDates(operation, nowMs).filter((date) => !loggedDates.has(date));
+}
+
+export function countUnsentDays(operation) {
+  return listEffortDays(operation).filter(isUnsent).length;
 }
 
 /**
@@ -50,9 +55,11 @@ export function findEffortDay(operation, date) {
   return listEffortDays(operation).find((day) => day.content.date === date);
 }
 
-/** Returns the last day with fishing before `date`, if any. */
-export function findPreviousFishingDay(operation, date) {
-  return listEffortDays(operation)
+/** Returns the last day with fishing before `date` in `operations`, which are newest first. */
+export function findPreviousFishingDay(operations, date) {
+  return [...operations]
+    .reverse()
+    .flatMap(listEffortDays)
     .filter(({ content }) => content.date < date && !content.noFishingReason)
     .pop();
 }

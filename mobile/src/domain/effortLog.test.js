@@ -58,7 +58,7 @@ test('the previous fishing day skips a day with no fishing', () => {
   const fishingDay = addEffortDay(operation, '2027-03-10');
   addNoFishingDay(operation, '2027-03-11');
 
-  expect(findPreviousFishingDay(operation, '2027-03-12')).toBe(fishingDay);
+  expect(findPreviousFishingDay([operation], '2027-03-12')).toBe(fishingDay);
 });
 
 test('totals count only the latest version of a day', () => {

@@ -4,7 +4,9 @@
  */
 import { mixed } from 'yup';
 import { AXES, MINUTES_PER_DEGREE, splitCoordinate } from './position';
+import { MS_PER_MINUTE, toBrisbaneDate, toMs } from './time';
 
+const MAX_FIX_OFFSET_MS = 10 * MS_PER_MINUTE;
 const DEGREES_PATTERN = /^(\d+)\s*°?$/;
 // Minutes are under 60, so `55,200` is not ambiguous here as it is for a weight.
 const MINUTES_PATTERN = /^(\d+[.,]?\d*|[.,]\d+)\s*['′’]?$/;
@@ -22,6 +24,17 @@ export function toPositionValue({ lat, lon }, fix = null) {
 
 export function isPositionValueEmpty({ lat, lon }) {
   return [lat.degrees, lat.minutes, lon.degrees, lon.minutes].every((text) => text.trim() === '');
+}
+
+/** Returns the part of `value` that the fisher typed, which is nothing for a GPS fix. */
+export function getTypedPositionValue(value) {
+  return value.fix ? EMPTY_POSITION_VALUE : value;
+}
+
+/** Returns whether `fix` is from another time than the instant `at`, or the calendar `date`. */
+export function isFixFromOtherTime({ takenAt }, { at, date }) {
+  if (date) return toBrisbaneDate(takenAt) !== date;
+  return Math.abs(toMs(takenAt) - toMs(at)) > MAX_FIX_OFFSET_MS;
 }
 
 function readNumber(text, pattern) {

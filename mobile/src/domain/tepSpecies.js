@@ -16,6 +16,7 @@ const GROUPS = [
 ];
 /** Most threatened first. */
 const THREAT_STATUSES = ['Critically endangered', 'Endangered', 'Vulnerable'];
+const PHONE_NUMBER_PATTERN = /\b1[38]00 \d{3} \d{3}\b|\b000\b/g;
 
 /** Returns the groups that `speciesList` has. Groups that this release does not know come last. */
 export function listGroups(speciesList) {
@@ -56,4 +57,19 @@ export function listOptionsWithUnsure(speciesList) {
     ...speciesList.filter((species) => species.group === group),
     { group },
   ]);
+}
+
+/** Returns the first feature of `species` that no other species of `speciesList` has. */
+export function getDistinctiveFeature(species, speciesList) {
+  const otherFeatures = speciesList
+    .filter(({ caabCode }) => caabCode !== species.caabCode)
+    .flatMap(({ features }) => features);
+  return (
+    species.features.find((feature) => !otherFeatures.includes(feature)) ?? species.features[0]
+  );
+}
+
+/** Returns the hotline and emergency numbers that `text` names. */
+export function listPhoneNumbers(text) {
+  return [...new Set(text.match(PHONE_NUMBER_PATTERN))];
 }

@@ -1,5 +1,12 @@
 import bundledReference from '../config/bundledReference.json';
-import { filterSpecies, getThreatStatus, listGroups, listOptionsWithUnsure } from './tepSpecies';
+import {
+  filterSpecies,
+  getDistinctiveFeature,
+  getThreatStatus,
+  listGroups,
+  listOptionsWithUnsure,
+  listPhoneNumbers,
+} from './tepSpecies';
 
 const { tepSpecies } = bundledReference;
 
@@ -43,4 +50,19 @@ test.each([
   [null, 'Least concern', null],
 ])('national %s with Queensland %s is %s', (epbcThreatStatus, ncaStatus, expectedStatus) => {
   expect(getThreatStatus({ epbcThreatStatus, ncaStatus })).toBe(expectedStatus);
+});
+
+test('a feature that two species share does not tell them apart', () => {
+  const banded = { caabCode: '1', features: ['Paddle tail', 'Dark bands'] };
+  const plain = { caabCode: '2', features: ['Paddle tail', 'No bands'] };
+
+  expect(getDistinctiveFeature(banded, [banded, plain])).toBe('Dark bands');
+});
+
+test.each([
+  ['Report a death on 1300 130 372.', ['1300 130 372']],
+  ['Keep the person still and call 000.', ['000']],
+  ['Stay 100 m away.', []],
+])('the phone numbers in "%s" are %j', (text, expectedNumbers) => {
+  expect(listPhoneNumbers(text)).toEqual(expectedNumbers);
 });

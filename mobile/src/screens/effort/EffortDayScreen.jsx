@@ -15,6 +15,8 @@ import {
   buildEffortDayValues,
 } from '../../domain/effortDayForm';
 import { findEffortDay, getNextLogDate } from '../../domain/effortLog';
+import { getTypedPositionValue } from '../../domain/positionValue';
+import { areValuesEqual } from '../../hooks/useFormDraft';
 import { useReference } from '../../hooks/useReference';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useSubmissionForm } from '../../hooks/useSubmissionForm';
@@ -37,11 +39,17 @@ function EffortDayForm({ title, operation }) {
   const { t } = useTranslation();
   const symbol = useReference().findSymbol(operation.symbol);
   const openingDate = useOpeningDate(operation);
+  const initialValues = buildEffortDayValues(operation, symbol, openingDate);
   const flow = useSubmissionForm({
     title,
     operationId: operation.id,
     draftKey: `${operation.id}/${openingDate}`,
-    initialValues: buildEffortDayValues(operation, symbol, openingDate),
+    initialValues,
+    shouldSaveDraft: (values) =>
+      !areValuesEqual(
+        { ...values, position: getTypedPositionValue(values.position) },
+        initialValues,
+      ),
     buildSchema: (nowMs) => buildEffortDaySchema(operation, nowMs),
     buildSubmissions: (values) => [buildEffortDaySubmission(operation, values)],
   });
@@ -56,6 +64,13 @@ function EffortDayForm({ title, operation }) {
       renderReview={([day]) => (
         <>
           <TripCaption operation={operation} />
+          {day.content.catch?.length === 0 && (
+            <Banner
+              tone="warning"
+              title={t('effort.noCatch.title')}
+              text={t('effort.noCatch.text')}
+            />
+          )}
           <SubmissionContent submission={day} />
           {revisionNote}
         </>

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { buildOperationReply, CORAL_TROUT } from '../../../test/builders';
+import { buildOperationReply, CORAL_TROUT, getTimeFromNow } from '../../../test/builders';
 import { addEffortDay, getDateBeforeToday } from '../../../test/logbookBuilders';
 import { pickTime, press, renderApp, typeText } from '../../../test/renderApp';
 import { buildRefusal } from '../../../test/stubServer';
@@ -132,4 +132,42 @@ test('a refused day is resent under its original id', async () => {
   await screen.findByText('Received by Fisheries');
   const [refusedBody, resentBody] = server.listBodies('POST /effort-days');
   expect(resentBody.id).toBe(refusedBody.id);
+});
+
+test('the automatic fix saves no draft', async () => {
+  const app = await renderForm();
+  await screen.findByText(/^GPS, within/);
+
+  await app.navigate('Drafts');
+
+  expect(await screen.findByText('No drafts')).toBeOnTheScreen();
+});
+
+test('a fix from today gets a warning when the date is changed to yesterday', async () => {
+  await renderForm();
+  await screen.findByText(/^GPS, within/);
+
+  await pickTime('Date', `${getDateBeforeToday(1)}T12:00:00+10:00`);
+
+  expect(screen.getByText(/fix is from a different day/)).toBeOnTheScreen();
+});
+
+test('the review points out a fishing day with no catch', async () => {
+  await renderForm();
+  await typeText('Effort', '6');
+
+  await press('Review day');
+
+  expect(await screen.findByText(/No catch added/)).toBeOnTheScreen();
+});
+
+test('the first day of a trip can repeat the last trip of the same symbol', async () => {
+  const operation = buildOperationReply({ departAt: getTimeFromNow(0) });
+  const earlierOperation = buildOperationReply();
+  addEffortDay(earlierOperation, getDateBeforeToday(1), { effortValue: 9 });
+  await renderApp({ route: ['EffortDay'], operations: [operation, earlierOperation] });
+
+  await press(/Same as yesterday/);
+
+  expect(screen.getByLabelText('Effort')).toHaveDisplayValue('9');
 });

@@ -1,68 +1,38 @@
-import { useState } from 'react';
-import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SelectField } from '../../components/form/SelectField';
 import { TextField } from '../../components/form/TextField';
 import { WeightLinesField } from '../../components/form/WeightLinesField';
-import { Icon } from '../../components/Icon';
-import { ListRow, RowCard } from '../../components/ListRow';
 import { PositionField } from '../../components/position/PositionField';
-import { buildRepeatedDayValues, EFFORT_UNITS } from '../../domain/effortDayForm';
+import { EFFORT_UNITS } from '../../domain/effortDayForm';
 import { findPreviousFishingDay } from '../../domain/effortLog';
+import { capitalize } from '../../domain/text';
 import { toBrisbaneDate } from '../../domain/time';
+import { useOperations } from '../../hooks/useOperations';
 import { useRuntime } from '../../hooks/useRuntime';
-import { useTimeText } from '../../hooks/useTimeText';
 import { useTheme } from '../../theme';
 import { CatchCountField } from './CatchCountField';
-
-function RepeatDayRow({ content }) {
-  const { t } = useTranslation();
-  const { formatDay } = useTimeText();
-  const { getValues, setValue } = useFormContext();
-  const [isApplied, setIsApplied] = useState(false);
-
-  function repeatDay() {
-    const repeatedValues = buildRepeatedDayValues(getValues(), content);
-    for (const [name, value] of Object.entries(repeatedValues)) {
-      setValue(name, value, { shouldValidate: name !== 'catch' });
-    }
-    setIsApplied(true);
-  }
-
-  return (
-    <RowCard>
-      <ListRow
-        icon="repeat-outline"
-        title={t('effort.sameAs', { day: formatDay(content.date, { isMidSentence: true }) })}
-        subtitle={t(isApplied ? 'effort.sameAsApplied' : 'effort.sameAsHint')}
-        trailing={isApplied && <Icon name="checkmark-circle" color="success" size={24} />}
-        onPress={repeatDay}
-      />
-    </RowCard>
-  );
-}
-
-function buildGearOption(gear) {
-  return { value: gear, label: gear.charAt(0).toUpperCase() + gear.slice(1) };
-}
+import { RepeatDayRow } from './RepeatDayRow';
 
 export function FishingFields({ operation, symbol, date }) {
   const { t } = useTranslation();
   const { isLargeText } = useTheme();
   const { clock } = useRuntime();
-  const previousDay = findPreviousFishingDay(operation, date);
+  const symbolOperations = useOperations().operations.filter(
+    (item) => item.symbol === operation.symbol,
+  );
+  const previousDay = findPreviousFishingDay(symbolOperations, date);
   const isAtSeaOnDate = operation.status === 'active' && date === toBrisbaneDate(clock.getNowMs());
 
   return (
     <>
       {previousDay && <RepeatDayRow key={previousDay.id} content={previousDay.content} />}
-      <PositionField name="position" shouldLocateOnOpen={isAtSeaOnDate} />
+      <PositionField name="position" date={date} shouldLocateOnOpen={isAtSeaOnDate} />
       <SelectField
         name="gear"
         label={t('submission.labels.gear')}
         icon="construct-outline"
-        options={(symbol?.gear ?? []).map(buildGearOption)}
+        options={(symbol?.gear ?? []).map((value) => ({ value, label: capitalize(value) }))}
         buildTypedOption={(text) => ({ value: text, label: text, section: t('effort.otherGear') })}
       />
       <View style={[styles.effortFields, !isLargeText && styles.row]}>

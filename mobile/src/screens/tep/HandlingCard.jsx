@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
+import { PhoneButton } from '../../components/PhoneButton';
+import { listPhoneNumbers } from '../../domain/tepSpecies';
 
 export function HandlingCard({ species }) {
   const { t } = useTranslation();
@@ -10,6 +12,14 @@ export function HandlingCard({ species }) {
         {t('tep.species.handling')}
       </AppText>
       <AppText selectable>{species.handlingInstructions}</AppText>
+      {listPhoneNumbers(species.handlingInstructions).map((phoneNumber) => (
+        <PhoneButton
+          key={phoneNumber}
+          phoneNumber={phoneNumber}
+          label={t('tep.species.call', { phoneNumber })}
+          fallbackText={t('tep.species.callFailed', { phoneNumber })}
+        />
+      ))}
     </Card>
   );
 }

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 import { buildPage } from '../../../test/builders';
 import { press, renderApp, typeText } from '../../../test/renderApp';
 import { dropConnection } from '../../../test/stubServer';
@@ -47,6 +48,15 @@ test('"Report this animal" opens the report with that species', async () => {
   await press('Report this animal');
 
   expect(await screen.findByRole('button', { name: 'Animal: Dugong' })).toBeOnTheScreen();
+});
+
+test('the hotline in the handling advice can be dialled', async () => {
+  const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue();
+  await renderApp({ route: dugongRoute });
+
+  await press('Call 1300 130 372');
+
+  expect(openUrl).toHaveBeenCalledWith('tel:1300130372');
 });
 
 test("an officer's photo replaces the illustration", async () => {

@@ -17,7 +17,7 @@ const QUICK_HOUR_COUNTS = [1, 3];
 export function TepReportFields({ tripOptions }) {
   const { t } = useTranslation();
   const { findTepSpecies } = useReference();
-  const [animal, operationId] = useWatch({ name: ['animal', 'operationId'] });
+  const [animal, at, operationId] = useWatch({ name: ['animal', 'at', 'operationId'] });
   const species = findTepSpecies(animal?.speciesId);
   const toOptions = (values, keyPrefix) =>
     values.map((value) => ({ value, label: t(`${keyPrefix}.${value}`) }));
@@ -50,7 +50,7 @@ export function TepReportFields({ tripOptions }) {
         options={toOptions(CONDITIONS, 'submission.conditions')}
       />
       <DateTimeField name="at" label={t('tep.report.at')} quickChoices={quickTimes} />
-      <PositionField name="position" label={t('tep.report.position')} />
+      <PositionField name="position" label={t('tep.report.position')} at={at} />
       {hasTripChoice && (
         <ChoiceField name="operationId" label={t('tep.report.trip')} options={tripOptions} />
       )}

@@ -21,7 +21,7 @@ export function TepReportScreen({ route }) {
   const { t } = useTranslation();
   const { clock } = useRuntime();
   const { findTepSpecies } = useReference();
-  const { formatDay } = useTimeText();
+  const { formatAge, formatDay } = useTimeText();
   const { speciesId = null, operationId } = route.params ?? {};
   const openOperations = useOperations().operations.filter(({ status }) => status !== 'closed');
   const flow = useSubmissionForm({
@@ -48,6 +48,14 @@ export function TepReportScreen({ route }) {
 
   const renderReview = ([report]) => (
     <>
+      {report.content.at === flow.resumedDraft?.values.at && (
+        <Banner
+          tone="warning"
+          icon="time-outline"
+          title={t('tep.report.draftTime.title', { age: formatAge(report.content.at) })}
+          text={t('tep.report.draftTime.text')}
+        />
+      )}
       <SubmissionContent submission={report}>
         <KeyValueRow
           label={t('tep.report.trip')}

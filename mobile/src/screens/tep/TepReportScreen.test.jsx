@@ -5,11 +5,15 @@ import { press, renderApp, typeText } from '../../../test/renderApp';
 const GREEN_TURTLE = '39020002';
 const turtleRoute = ['TepReport', { speciesId: GREEN_TURTLE }];
 
-async function submitReport() {
+async function reviewReport() {
   await press('Entangled', 'radio');
   await press('Alive', 'radio');
   await press('Use my GPS position');
   await press('Review report');
+}
+
+async function submitReport() {
+  await reviewReport();
   await press('Submit report');
 }
 
@@ -83,4 +87,24 @@ test('a draft survives a restart', async () => {
   await app.navigate(...turtleRoute);
 
   expect(screen.getByLabelText('How many')).toHaveDisplayValue('3');
+});
+
+test('a current fix gets a warning when the interaction was hours ago', async () => {
+  await renderApp({ route: turtleRoute });
+  await press('Use my GPS position');
+
+  await press('3 h ago');
+
+  expect(await screen.findByText(/fix is from a different time/)).toBeOnTheScreen();
+});
+
+test('the review points out a time that comes from a draft', async () => {
+  const app = await renderApp({ route: turtleRoute });
+  await typeText('How many', '3');
+  await app.restart();
+  await app.navigate(...turtleRoute);
+
+  await reviewReport();
+
+  expect(await screen.findByText(/Your draft says this happened/)).toBeOnTheScreen();
 });

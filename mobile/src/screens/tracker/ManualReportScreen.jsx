@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
+import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { DateTimeField } from '../../components/form/DateTimeField';
@@ -15,12 +16,15 @@ import {
   buildManualReportSchema,
   buildManualReportSubmission,
   buildManualReportValues,
+  hasManualReportInput,
+  isReportTimeOld,
 } from '../../domain/manualReportForm';
 import { findLastKnownPosition } from '../../domain/manualReports';
 import { MS_PER_MINUTE } from '../../domain/time';
 import { useAuthorities } from '../../hooks/useAuthorities';
 import { useManualReports } from '../../hooks/useManualReports';
 import { useSubmissionForm } from '../../hooks/useSubmissionForm';
+import { useTimeText } from '../../hooks/useTimeText';
 
 const QUICK_TIME_AGES_MINUTES = [15, 30];
 
@@ -40,9 +44,26 @@ function ReportPositionField({ previous, isResend }) {
       name="position"
       shouldLocateOnOpen
       shouldReplaceOldFix={!isResend && at === automaticAt}
-      onPositionTaken={followPosition}
+      onFixTaken={followPosition}
+      onEdited={isResend ? undefined : followPosition}
       previous={previous}
       at={at}
+    />
+  );
+}
+
+/** The form has no review step, so a time from a draft or an idle form is pointed out here. */
+function OldTimeWarning({ nowMs }) {
+  const { t } = useTranslation();
+  const { formatAge } = useTimeText();
+  const at = useWatch({ name: 'at' });
+  if (!isReportTimeOld(at, nowMs)) return null;
+  return (
+    <Banner
+      tone="warning"
+      icon="time-outline"
+      title={t('tracker.form.oldTime.title', { age: formatAge(at) })}
+      text={t('tracker.form.oldTime.text')}
     />
   );
 }
@@ -55,6 +76,7 @@ function ManualReportForm({ vessel }) {
   const flow = useSubmissionForm({
     title,
     initialValues: buildManualReportValues(nowMs),
+    shouldSaveDraft: hasManualReportInput,
     buildSchema: buildManualReportSchema,
     buildSubmissions: (values) => [buildManualReportSubmission(vessel.id, values)],
   });
@@ -86,6 +108,7 @@ function ManualReportForm({ vessel }) {
       <AppText variant="secondary" color="textMuted">
         {t('tracker.vesselWithMark', vessel)}
       </AppText>
+      <OldTimeWarning nowMs={nowMs} />
       <ReportPositionField
         previous={findLastKnownPosition(tracker, lastReport)}
         isResend={isResend}

@@ -29,6 +29,15 @@ async function typePosition(latDegrees, latMinutes, lonDegrees, lonMinutes) {
   await typeText('Longitude minutes', lonMinutes);
 }
 
+async function resumeHourOldDraft() {
+  const app = await openDeniedForm();
+  await typePosition('19', '30', '148', '30');
+  jest.setSystemTime(Date.now() + MS_PER_HOUR);
+  await app.restart();
+  await app.navigate('ManualReport');
+  return app;
+}
+
 async function submitReport({ server }) {
   await press('Submit position');
   await screen.findByText('Received by Fisheries');
@@ -107,6 +116,7 @@ test('a fix that arrives after typing has begun replaces nothing', async () => {
 test('a draft with an old fix reports a new fix at its own time', async () => {
   const app = await openForm();
   await screen.findByText(FIX_LABEL);
+  await typeText('Note (optional)', 'Blown fuse');
   jest.setSystemTime(Date.now() + MS_PER_HOUR);
   const fix = buildFix();
   app.services.location.getCurrentFix = async () => fix;
@@ -116,6 +126,30 @@ test('a draft with an old fix reports a new fix at its own time', async () => {
   await screen.findByText('19° 30.000′ S');
 
   expect(toMs((await submitReport(app)).at)).toBe(fix.takenAtMs);
+});
+
+test('the automatic fix saves no draft', async () => {
+  const app = await openForm();
+  await screen.findByText(FIX_LABEL);
+
+  await app.navigate('Drafts');
+
+  expect(await screen.findByText('No drafts')).toBeOnTheScreen();
+});
+
+test('a draft with a typed position says how old its time is', async () => {
+  await resumeHourOldDraft();
+
+  expect(await screen.findByText(/where you were 1 h ago/)).toBeOnTheScreen();
+});
+
+test('a position that is typed over an old draft takes the current time', async () => {
+  const app = await resumeHourOldDraft();
+  const resumedAtMs = Date.now();
+
+  await typeText('Latitude minutes', '35');
+
+  expect(toMs((await submitReport(app)).at)).toBeGreaterThanOrEqual(resumedAtMs);
 });
 
 test('an approximate fix is marked as rough', async () => {
