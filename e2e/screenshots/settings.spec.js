@@ -10,17 +10,6 @@ test('authorities', async ({ page, createAccount, logIn, captureScreen }) => {
   await captureScreen('authorities-end');
 });
 
-test('authorities when read-only', async ({ page, createAccount, logIn, captureScreen }) => {
-  const fisher = await createAccount('fisher');
-  const officer = await createAccount('officer');
-  await logIn(fisher);
-  await openMenuItem(page, 'Authorities');
-  const licenceId = fisher.association.fisherLicenceId;
-  await officer.api.post(`/officer/authorities/${licenceId}/suspend`, { reason: 'Unpaid fees' });
-  await expect(page.getByText('Suspended', { exact: true })).toBeVisible();
-  await captureScreen('authorities-read-only');
-});
-
 test('settings, help and about', async ({ page, createAccount, logIn, captureScreen }) => {
   const goBack = () => page.getByRole('button', { name: 'Back', exact: true }).click();
   await logIn(await createAccount('fisher'));
@@ -33,6 +22,8 @@ test('settings, help and about', async ({ page, createAccount, logIn, captureScr
   await openMenuItem(page, 'Help');
   await page.getByRole('button', { name: 'How do I know Fisheries has my notice?' }).click();
   await captureScreen('help');
+  await page.getByRole('searchbox').fill('kangaroo');
+  await captureScreen('help-no-matches');
   await goBack();
   await openMenuItem(page, 'About');
   await captureScreen('about');

@@ -89,6 +89,10 @@ test('typed report', async ({ page, createAccount, logIn, captureScreen }) => {
     .first()
     .scrollIntoViewIfNeeded();
   await captureScreen('report-unreachable');
+
+  await page.getByRole('button', { name: '30 min ago' }).click();
+  await page.getByText(/This reports where you were/).scrollIntoViewIfNeeded();
+  await captureScreen('report-old-time');
 });
 
 test('officer board', async ({ page, backend, seededAccounts, logIn, captureScreen }) => {
