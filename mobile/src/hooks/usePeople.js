@@ -23,18 +23,17 @@ export function usePersonAction(userId, { onSuccess } = {}) {
   });
 }
 
-/** `addedUserId` is set once the form is saved, when leaving it no longer asks to discard it. */
-export function useAddPersonForm() {
+/** `onAdded` receives the new person. */
+export function useAddPersonForm({ onAdded }) {
   const mutation = useApiMutation({
     send: (api, values) => api.post(PATH, values),
     topics: [TOPIC],
   });
-  const requestForm = useRequestForm({
+  return useRequestForm({
     schema: personSchema,
     initialValues: { role: 'fisher', displayName: '', email: '' },
-    send: mutation.mutateAsync,
+    send: (values) => mutation.mutateAsync(values).then(onAdded),
   });
-  return { requestForm, addedUserId: requestForm.hasUnsavedChanges ? null : mutation.data?.id };
 }
 
 export function useEditPersonForm(person, { onSaved }) {

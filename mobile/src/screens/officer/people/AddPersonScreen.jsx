@@ -1,4 +1,3 @@
-import { useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ChoiceField } from '../../../components/form/ChoiceField';
@@ -26,10 +25,9 @@ function RoleField() {
 
 export function AddPersonScreen({ navigation }) {
   const { t } = useTranslation();
-  const { requestForm, addedUserId } = useAddPersonForm();
-  useEffect(() => {
-    if (addedUserId) navigation.replace('Person', { userId: addedUserId });
-  }, [addedUserId, navigation]);
+  const requestForm = useAddPersonForm({
+    onAdded: (person) => navigation.replace('Person', { userId: person.id }),
+  });
 
   return (
     <RequestFormScreen
