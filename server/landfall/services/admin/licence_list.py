@@ -18,17 +18,15 @@ from landfall.services.eligibility import is_suspended
 
 EXPIRY_WARNING_PERIOD = timedelta(days=30)
 LICENCE_KEYSET = AscendingKeyset((Licence.number,), TypeAdapter(tuple[Code]))
-VESSEL_SEARCH_TEXT = (
-    select(
-        Vessel.licence_id,
-        func.string_agg(
-            func.concat_ws(" ", Vessel.name, Vessel.mark, Vessel.tracker_id), " "
-        ).label("text"),
+
+
+def build_word_condition(word: str) -> ColumnElement[bool]:
+    vessel_licence_ids = select(Vessel.licence_id).where(
+        Vessel.removed_at.is_(None),
+        build_search_condition(word, Vessel.name, Vessel.mark, Vessel.tracker_id),
     )
-    .where(Vessel.removed_at.is_(None))
-    .group_by(Vessel.licence_id)
-    .subquery()
-)
+    is_own_match = build_search_condition(word, Licence.number, User.display_name)
+    return is_own_match | Licence.id.in_(vessel_licence_ids)
 
 
 def build_status_conditions(now: datetime) -> dict[LicenceFilter, ColumnElement[bool]]:
@@ -61,12 +59,7 @@ async def search_licences(session: AsyncSession, query: LicenceQuery) -> Page[Li
     statement = (
         select(Licence.id, Licence.number, vessel_name.label("vessel_name"))
         .join(User, User.id == Licence.holder_user_id)
-        .outerjoin(VESSEL_SEARCH_TEXT, VESSEL_SEARCH_TEXT.c.licence_id == Licence.id)
-        .where(
-            build_search_condition(
-                query.search, Licence.number, User.display_name, VESSEL_SEARCH_TEXT.c.text
-            )
-        )
+        .where(*[build_word_condition(word) for word in query.search.split()])
     )
     if query.type:
         statement = statement.where(Licence.type == query.type)

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ChoiceField } from '../../../components/form/ChoiceField';
@@ -34,7 +33,6 @@ function IssueLicenceForm({ holder, initialType }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const issueLicence = useIssueLicence();
-  const [issuedLicence, setIssuedLicence] = useState(null);
   const requestForm = useRequestForm({
     schema: licenceSchema,
     initialValues: {
@@ -45,13 +43,11 @@ function IssueLicenceForm({ holder, initialType }) {
       expiry: '',
       symbols: [],
     },
-    send: (values) => issueLicence(values).then(setIssuedLicence),
+    async send(values) {
+      const licence = await issueLicence(values);
+      navigation.replace('LicenceDetail', { licenceId: licence.id });
+    },
   });
-  // Leaving before the next render would meet the form's question about unsaved changes.
-  useEffect(() => {
-    if (issuedLicence) navigation.replace('LicenceDetail', { licenceId: issuedLicence.id });
-  }, [issuedLicence, navigation]);
-
   const typeOptions = ['fisher', 'primary'].map((type) => ({
     value: type,
     label: t(`admin.types.${type}`),
