@@ -21,6 +21,11 @@ function listEstimates(weightsBySpecies, source) {
   return [...weightsBySpecies].map(([species, weightKg]) => [species, { weightKg, source }]);
 }
 
+/** Before the weighing, a prefilled retained notice would report the whole catch as retained. */
+function isLeftUnweighed(species, operation) {
+  return operation.status === 'landed' && !getNoticeWeights(operation, ['weight']).has(species);
+}
+
 /**
  * Returns `{ species, weightKg, source }` for what is on board and not yet reported. A forecast
  * prefers the log, which can be newer than the last forecast; the other kinds prefer the forecast.
@@ -38,7 +43,10 @@ export function listPrefilledLines(kind, operation) {
       source,
       weightKg: sumExactly([weightKg, -(reportedWeights.get(species) ?? 0)]),
     }))
-    .filter((line) => line.weightKg > 0);
+    .filter(
+      (line) =>
+        line.weightKg > 0 && (kind !== 'retained' || isLeftUnweighed(line.species, operation)),
+    );
 }
 
 /** An emergency notice can name another place without amending the operation's. */

@@ -88,7 +88,7 @@ export function HomeScreen() {
         </RowCard>
       )}
       <QuotaSummary />
-      <ShortcutGrid />
+      <ShortcutGrid operation={operation} />
       <OutboxAllClear />
     </Screen>
   );

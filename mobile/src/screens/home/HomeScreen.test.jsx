@@ -65,6 +65,12 @@ test('a licence that expires in 10 days is announced', async () => {
   expect(screen.getByText(/The primary licence expires on/)).toBeOnTheScreen();
 });
 
+test('the Catch log tile counts the days that are not logged', async () => {
+  await renderApp({ operations: [buildLoggedTrip()] });
+
+  expect(screen.getByRole('button', { name: 'Catch log' })).toHaveTextContent(/2 days to log/);
+});
+
 describe('the Notices tab', () => {
   test('marks the notice that is due', async () => {
     const app = await renderApp({ operations: [buildLoggedTrip()] });

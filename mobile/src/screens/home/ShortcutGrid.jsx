@@ -4,6 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
+import { listMissingDates } from '../../domain/effortLog';
+import { useNow } from '../../hooks/useNow';
 import { useTheme } from '../../theme';
 
 const ICON_BY_ROUTE_NAME = {
@@ -15,10 +17,13 @@ const ICON_BY_ROUTE_NAME = {
   Tracker: 'radio-outline',
 };
 
-export function ShortcutGrid() {
+/** The Catch log tile counts the days of `operation` that have no entry. */
+export function ShortcutGrid({ operation }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { isLargeText } = useTheme();
+  const nowMs = useNow();
+  const missingDayCount = operation ? listMissingDates(operation, nowMs).length : 0;
   return (
     <View style={styles.grid}>
       {Object.entries(ICON_BY_ROUTE_NAME).map(([routeName, icon]) => (
@@ -31,6 +36,11 @@ export function ShortcutGrid() {
           <AppText variant="label" style={styles.label}>
             {t(`home.shortcuts.${routeName}`)}
           </AppText>
+          {routeName === 'CatchLog' && missingDayCount > 0 && (
+            <AppText variant="caption" color="warning" style={styles.label}>
+              {t('home.missingDays', { count: missingDayCount })}
+            </AppText>
+          )}
         </Card>
       ))}
     </View>
@@ -43,6 +53,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     flexBasis: '30%',
     alignItems: 'center',
+    justifyContent: 'center',
     gap: 4,
     paddingHorizontal: 4,
     paddingVertical: 12,

@@ -200,11 +200,29 @@ test('a correction names the notice that it replaces, and the reason', async () 
   ]);
 });
 
-test('the retained fish form says which fish it is for', async () => {
-  await renderApp({
-    operations: [buildLoggedTrip()],
-    route: ['QuotaNotice', { kind: 'retained' }],
+describe('the retained fish form', () => {
+  const openRetainedForm = (operation) =>
+    renderApp({ operations: [operation], route: ['QuotaNotice', { kind: 'retained' }] });
+
+  test('says which fish it is for', async () => {
+    await openRetainedForm(buildLoggedTrip());
+
+    expect(screen.getByText(/Only for fish that are on no weight notice/)).toBeOnTheScreen();
   });
 
-  expect(screen.getByText(/Only for fish that are on no weight notice/)).toBeOnTheScreen();
+  test('is not prefilled with the catch before it is weighed', async () => {
+    await openRetainedForm(buildLoggedTrip());
+
+    expect(screen.queryByLabelText(WEIGHT_LABEL)).toBeNull();
+  });
+
+  test('is prefilled with a logged species that the weight notice left out', async () => {
+    const operation = buildLoggedTrip();
+    const lines = [{ species: REDTHROAT_EMPEROR, weightKg: 20 }];
+    addSubmission(operation, 'quota_notice', buildWeightContent(0, { lines }));
+
+    await openRetainedForm(operation);
+
+    expect(screen.getByLabelText(WEIGHT_LABEL)).toHaveDisplayValue('238');
+  });
 });
