@@ -16,7 +16,7 @@ from landfall.config import DatabaseSettings
 from landfall.database import create_database_engine, create_session_factory
 from landfall.errors import ApiError
 from landfall.schemas.users import OfficerCredentials
-from landfall.services import users
+from landfall.services.accounts import users
 from landfall.services.reference import (
     BUNDLED_DATA_DIRECTORY,
     read_reference_files,

@@ -17,7 +17,7 @@ from landfall.routes.etags import ETagMiddleware
 from landfall.routes.limits import BodyLimitMiddleware, RateLimitMiddleware
 from landfall.routes.middleware import ReplyHeadersMiddleware
 from landfall.schemas.base import ErrorReply
-from landfall.services.change_listener import ChangeListener
+from landfall.services.live.change_listener import ChangeListener
 
 
 @asynccontextmanager

@@ -51,7 +51,7 @@ async def test_amendment_that_leaves_under_an_hour_is_flagged(
     assert (await lodge_amendment(fisher_client, notice))["flags"] == expected_flags
 
 
-async def test_amendment_overtaken_by_the_landing_is_late(fisher_client, active_operation):
+async def test_amendment_received_after_the_landing_is_late(fisher_client, active_operation):
     delayed_notice = build_amending_notice(active_operation)
     await lodge_notice(fisher_client, build_weight_notice(active_operation))
 

@@ -2,7 +2,7 @@ from datetime import timedelta
 
 import pytest
 
-from landfall.services import login
+from landfall.services.accounts import login
 from landfall.services.passwords import hash_password, verify_password
 from tests.support.accounts import (
     PASSWORD,

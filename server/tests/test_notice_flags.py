@@ -44,7 +44,7 @@ async def test_emergency_notice_needs_no_lead_time(fisher_client, active_operati
 
 
 @pytest.mark.parametrize("build_notice", [build_prior_notice, build_emergency_notice])
-async def test_notice_overtaken_by_the_landing_is_late(
+async def test_notice_received_after_the_landing_is_late(
     fisher_client, active_operation, build_notice
 ):
     delayed_notice = build_notice(active_operation)

@@ -1,6 +1,6 @@
 import pytest
 
-from landfall.services.rate_limits import ATTEMPT_LIMIT
+from landfall.services.accounts.rate_limits import ATTEMPT_LIMIT
 from tests.support.accounts import (
     NEW_PASSWORD,
     PASSWORD,

@@ -122,7 +122,7 @@ async def test_weight_notice_for_a_closed_operation_is_refused(fisher_client, ac
     assert get_refusal(response) == (409, "operation_closed")
 
 
-async def test_retained_notice_overtaken_by_the_closure_still_counts(
+async def test_retained_notice_received_after_the_closure_still_counts(
     fisher_client, active_operation, quota_unit
 ):
     delayed_notice = build_retained_notice(active_operation, weight_kg=20)

@@ -6,7 +6,7 @@ from httpx import ASGITransport, AsyncClient
 
 from landfall.domain.accounts import get_network_source
 from landfall.main import create_app
-from landfall.services.rate_limits import (
+from landfall.services.accounts.rate_limits import (
     ATTEMPT_LIMIT,
     ATTEMPT_LIMIT_UNDER_AUTOMATION,
     AUTOMATION_THRESHOLD,

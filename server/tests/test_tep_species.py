@@ -5,8 +5,8 @@ from PIL import ExifTags, Image
 from sqlalchemy import select
 
 from landfall.models.audit import AuditEntry
-from landfall.services.photo_conversion import MAX_UPLOAD_BYTES
 from landfall.services.reference import read_reference_files, replace_reference_data
+from landfall.services.tep.photo_conversion import MAX_UPLOAD_BYTES
 
 DUGONG = "41206001"
 PHOTO_PATH = f"/officer/tep/species/{DUGONG}/photo"

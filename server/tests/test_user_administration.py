@@ -8,7 +8,7 @@ from landfall.domain.enums import Role
 from landfall.errors import ConflictError
 from landfall.models.accounts import User
 from landfall.models.audit import AuditEntry
-from landfall.services.user_administration import deactivate_user
+from landfall.services.accounts.user_administration import deactivate_user
 from tests.support.accounts import (
     create_user_with_password,
     generate_email,

@@ -12,7 +12,8 @@ from landfall.schemas.auth import (
     PasswordChangeBody,
     PasswordResetRequestBody,
 )
-from landfall.services import login, password_changes, sessions
+from landfall.services import sessions
+from landfall.services.accounts import login, password_changes
 
 router = APIRouter(prefix="/auth", tags=["auth"])
 

@@ -7,7 +7,7 @@ from pydantic import ValidationError
 from landfall.database import DATABASE_OUTAGE_ERRORS
 from landfall.errors import AuthenticationError
 from landfall.schemas.live import SubscribeMessage
-from landfall.services.live_updates import stream_updates
+from landfall.services.live.updates import stream_updates
 
 SUBSCRIBE_TIMEOUT_SECONDS = 10
 SIGNED_OUT_CLOSE_CODE = 4401

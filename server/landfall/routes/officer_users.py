@@ -13,7 +13,7 @@ from landfall.schemas.users import (
     UserQuery,
     UserSummary,
 )
-from landfall.services import user_administration, users
+from landfall.services.accounts import user_administration, users
 
 router = APIRouter(prefix="/officer/users", tags=["users"])
 

@@ -7,9 +7,9 @@ from landfall.routes.dependencies import CurrentOfficer, CurrentUser, DatabaseSe
 from landfall.schemas.base import Page
 from landfall.schemas.fields import Code
 from landfall.schemas.tep import TepSpeciesReply
-from landfall.services.photo_conversion import MAX_UPLOAD_BYTES, MAX_UPLOAD_MEGABYTES
-from landfall.services.tep_photos import get_photo_jpeg, remove_photo, save_photo
-from landfall.services.tep_species import list_species
+from landfall.services.tep.photo_conversion import MAX_UPLOAD_BYTES, MAX_UPLOAD_MEGABYTES
+from landfall.services.tep.photos import get_photo_jpeg, remove_photo, save_photo
+from landfall.services.tep.species import list_species
 
 router = APIRouter(tags=["tep"])
 

@@ -8,9 +8,7 @@ from fastapi.security import APIKeyHeader
 from landfall.errors import AuthenticationError
 from landfall.routes.dependencies import AppSettings, CurrentOfficer, CurrentUser, DatabaseSession
 from landfall.schemas.tracker import PingBatch, PingBatchReply, TrackerBoard, TrackerReply
-from landfall.services.tracker.board import get_tracker_board
-from landfall.services.tracker.pings import record_pings
-from landfall.services.tracker.status import get_tracker
+from landfall.services.tracker import board, pings, status
 
 router = APIRouter(tags=["tracker"])
 api_key_scheme = APIKeyHeader(name="X-Api-Key", auto_error=False)
@@ -26,16 +24,16 @@ async def require_provider(
 
 @router.post("/tracker/pings", dependencies=[Depends(require_provider)])
 async def create_pings(body: PingBatch, session: DatabaseSession) -> PingBatchReply:
-    return await record_pings(session, body.pings)
+    return await pings.record_pings(session, body.pings)
 
 
 @router.get("/tracker/{vesselId}")
-async def read_tracker(
+async def get_tracker(
     vessel_id: Annotated[UUID, Path(alias="vesselId")], user: CurrentUser, session: DatabaseSession
 ) -> TrackerReply:
-    return await get_tracker(session, user, vessel_id)
+    return await status.get_tracker(session, user, vessel_id)
 
 
 @router.get("/officer/trackers")
-async def read_tracker_board(_officer: CurrentOfficer, session: DatabaseSession) -> TrackerBoard:
-    return await get_tracker_board(session)
+async def get_tracker_board(_officer: CurrentOfficer, session: DatabaseSession) -> TrackerBoard:
+    return await board.get_tracker_board(session)

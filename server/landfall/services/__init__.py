@@ -1,0 +1,1 @@
+"""Use cases. An area with several modules is a package, and what areas share is a module here."""

@@ -23,7 +23,7 @@ PLAN_CLASSES: dict[ImportKind, type[ImportPlan[Any]]] = {
     ImportKind.QUOTA: QuotaPlan,
 }
 MAX_QUOTED_VALUE_LENGTH = 100
-STRAY_VALUE_MESSAGE = (
+UNHEADED_VALUE_MESSAGE = (
     "This value has no column heading. If it is part of the value before it, remove the comma."
 )
 
@@ -41,7 +41,7 @@ def describe_validation_error(detail: ErrorDetails) -> str:
 
 
 def build_row_error(table: Table, row: TableRow, field_name: str | None, message: str) -> RowError:
-    value = row.cells.get(field_name) if field_name else row.stray_value
+    value = row.cells.get(field_name) if field_name else row.unheaded_value
     return RowError(
         row=row.number,
         column=field_name and table.headings.get(field_name, field_name),
@@ -57,8 +57,8 @@ def parse_rows(
     parsed_rows = []
     errors = []
     for table_row in table.rows:
-        if table_row.stray_value:
-            errors.append(build_row_error(table, table_row, None, STRAY_VALUE_MESSAGE))
+        if table_row.unheaded_value:
+            errors.append(build_row_error(table, table_row, None, UNHEADED_VALUE_MESSAGE))
             continue
         try:
             parsed_rows.append((table_row, row_model.model_validate(table_row.cells)))
@@ -73,7 +73,7 @@ async def fill_plan(session: AsyncSession, plan: ImportPlan[Row], content: bytes
     # A large file takes long enough to parse that it would stall other requests.
     table = await asyncio.to_thread(read_table, content, plan.row_model)
     parsed_rows, errors = await asyncio.to_thread(parse_rows, table, plan.row_model)
-    await plan.load(session, [row for _, row in parsed_rows])
+    await plan.load_records(session, [row for _, row in parsed_rows])
 
     changes = []
     unchanged_count = 0
@@ -113,7 +113,7 @@ async def import_file(
         raise RuleError("invalid_rows", f"Nothing was imported. {location}: {first_error.message}")
 
     try:
-        await plan.apply(session, officer_id)
+        await plan.write_changes(session, officer_id)
         await session.flush()
     except IntegrityError as error:
         message = "Nothing was imported: someone has just added one of these. Check the file again."

@@ -13,7 +13,7 @@ from landfall.models.accounts import User
 from landfall.models.licences import Association, Licence, Vessel
 from landfall.schemas.admin_bodies import VesselBody
 from landfall.schemas.imports import LicenceRow
-from landfall.services.account_codes import send_invitation
+from landfall.services.accounts.codes import send_invitation
 from landfall.services.audit import record_audit_entry
 
 
@@ -34,7 +34,7 @@ class LicenceWrites:
     new_licences: list[tuple[LicenceRow, User]] = field(default_factory=list)
     renewals: list[tuple[Licence, date]] = field(default_factory=list)
 
-    async def save(
+    async def save_all(
         self, session: AsyncSession, officer_id: UUID, stored_licences: dict[str, Licence]
     ) -> None:
         def record_change(action: str, licence: Licence, details: dict[str, Any]) -> None:

@@ -59,7 +59,7 @@ class LicencePlan(ImportPlan[LicenceRow]):
         self.seen_numbers: set[str] = set()
         self.writes = LicenceWrites()
 
-    async def load(self, session: AsyncSession, rows: list[LicenceRow]) -> None:
+    async def load_records(self, session: AsyncSession, rows: list[LicenceRow]) -> None:
         self.licences = await load_licences(session, rows)
         self.known_symbols = await get_known_symbols(session)
         self.users = {user.email: user for user in await session.scalars(select(User))}
@@ -169,5 +169,5 @@ class LicencePlan(ImportPlan[LicenceRow]):
         self.used_marks.add(row.boat_mark)
         self.used_tracker_ids.add(row.tracker_id)
 
-    async def apply(self, session: AsyncSession, officer_id: UUID) -> None:
-        await self.writes.save(session, officer_id, self.licences)
+    async def write_changes(self, session: AsyncSession, officer_id: UUID) -> None:
+        await self.writes.save_all(session, officer_id, self.licences)

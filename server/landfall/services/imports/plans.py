@@ -29,7 +29,7 @@ class ImportPlan(ABC, Generic[Row]):
     invitation_count = 0
 
     @abstractmethod
-    async def load(self, session: AsyncSession, rows: list[Row]) -> None:
+    async def load_records(self, session: AsyncSession, rows: list[Row]) -> None:
         """Read the stored records that `rows` are checked against."""
 
     @abstractmethod
@@ -37,7 +37,7 @@ class ImportPlan(ABC, Generic[Row]):
         """Return None if `row` is already stored. A RuleError's `field` names the column."""
 
     @abstractmethod
-    async def apply(self, session: AsyncSession, officer_id: UUID) -> None:
+    async def write_changes(self, session: AsyncSession, officer_id: UUID) -> None:
         """Write the changes, with the audit entries of the same changes made one at a time."""
 
 

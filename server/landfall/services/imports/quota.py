@@ -29,7 +29,7 @@ class QuotaPlan(ImportPlan[QuotaRow]):
         self.allocations: list[tuple[QuotaRow, QuotaUnit]] = []
         self.adjustments: list[tuple[QuotaRow, QuotaUnit]] = []
 
-    async def load(self, session: AsyncSession, rows: list[QuotaRow]) -> None:
+    async def load_records(self, session: AsyncSession, rows: list[QuotaRow]) -> None:
         self.licences = await load_licences(session, rows)
         self.categories = {
             key.upper(): category
@@ -99,7 +99,7 @@ class QuotaPlan(ImportPlan[QuotaRow]):
         description = f"{title}: from {current_kg} to {format_weight(row.allocation_kg)}"
         return PlannedChange(is_new=False, description=description)
 
-    async def apply(self, session: AsyncSession, officer_id: UUID) -> None:
+    async def write_changes(self, session: AsyncSession, officer_id: UUID) -> None:
         def record_change(action: str, row: QuotaRow, unit: QuotaUnit, **extra: float) -> None:
             details = {
                 "category": self.get_category(unit.category).name,

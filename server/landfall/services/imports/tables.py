@@ -28,7 +28,7 @@ class TableRow:
     # By field name, without the empty cells.
     cells: dict[str, str]
     # The first value that has no heading above it.
-    stray_value: str | None
+    unheaded_value: str | None
 
 
 @dataclass(frozen=True)
@@ -126,7 +126,7 @@ def map_headings(header: list[str], row_model: type[ImportRow]) -> dict[str, str
     return headings
 
 
-def find_stray_value(record: list[str], names: list[str]) -> str | None:
+def find_unheaded_value(record: list[str], names: list[str]) -> str | None:
     if len(record) > len(names):
         # An unquoted 1,250 shifts the later cells right, unnoticed if the last one is empty.
         for cell, next_cell in pairwise(record):
@@ -137,7 +137,7 @@ def find_stray_value(record: list[str], names: list[str]) -> str | None:
 
 def build_row(number: int, record: list[str], names: list[str]) -> TableRow:
     cells = {name: cell for name, cell in zip(names, record, strict=False) if name and cell}
-    return TableRow(number, cells, find_stray_value(record, names))
+    return TableRow(number, cells, find_unheaded_value(record, names))
 
 
 def read_table(content: bytes, row_model: type[ImportRow]) -> Table:

@@ -54,7 +54,7 @@ async def check_disposal_record(context: SubmissionContext, body: DisposalRecord
         context, operation.id, EntityType.QUOTA_NOTICE, EntityType.EFFORT_DAY
     )
     reported = sum_reported_weights(records)
-    is_late = is_overtaken_by_correction(body, records, context.submitted_at)
+    is_late = is_exceeded_only_after_submission(body, records, context.submitted_at)
     if not is_late:
         check_disposed_weights(body, reported.landed, species_by_code)
 
@@ -106,7 +106,7 @@ def sum_disposed_weights(body: DisposalRecordBody) -> SpeciesWeights:
     return sum_weights((line.species, line.weight_kg) for line in body.lines)
 
 
-def is_overtaken_by_correction(
+def is_exceeded_only_after_submission(
     body: DisposalRecordBody, records: Sequence[Submission], submitted_at: datetime
 ) -> bool:
     """Return whether `body` exceeds the landed weights only because of later submissions."""

@@ -70,11 +70,11 @@ def list_flags(
 ) -> list[Flag]:
     flags = []
     # The operation landed or closed while the notice was on its way.
-    is_overtaken = history.state.status not in get_allowed_statuses(notice)
+    has_status_changed = history.state.status not in get_allowed_statuses(notice)
     is_late_prior = notice.kind is NoticeKind.PRIOR and not has_lead_time(
         notice.expected_land_at, received_at
     )
-    if is_overtaken or is_late_prior:
+    if has_status_changed or is_late_prior:
         flags.append(Flag.RECEIVED_LATE)
     if not is_same_place(notice.landing_place, history.state.landing_place):
         flags.append(Flag.LANDING_PLACE_MISMATCH)

@@ -83,7 +83,9 @@ async def list_vessels_at_sea(session: AsyncSession, now: datetime) -> list[Vess
 async def get_tracker_board(session: AsyncSession) -> TrackerBoard:
     now = get_now()
     feed = await get_feed_status(session, now)
-    items = [build_item(at_sea, feed, now) for at_sea in await list_vessels_at_sea(session, now)]
+    items = [
+        build_board_item(at_sea, feed, now) for at_sea in await list_vessels_at_sea(session, now)
+    ]
     return TrackerBoard(
         items=sorted(items, key=get_severity_key),
         checked_at=now,
@@ -92,7 +94,7 @@ async def get_tracker_board(session: AsyncSession) -> TrackerBoard:
     )
 
 
-def build_item(at_sea: VesselAtSea, feed: FeedStatus, now: datetime) -> TrackerBoardItem:
+def build_board_item(at_sea: VesselAtSea, feed: FeedStatus, now: datetime) -> TrackerBoardItem:
     status = build_tracker_status(at_sea.vessel, at_sea.latest_ping, feed, now)
     has_fault = (
         status.tracker_id is not None

@@ -14,8 +14,8 @@ from landfall.models.tep_photos import TepPhoto
 from landfall.schemas.tep import TepSpeciesReply
 from landfall.services.audit import record_audit_entry
 from landfall.services.changes import publish_change
-from landfall.services.photo_conversion import convert_to_jpeg
-from landfall.services.tep_species import build_species_reply
+from landfall.services.tep.photo_conversion import convert_to_jpeg
+from landfall.services.tep.species import build_species_reply
 
 
 async def get_species(session: AsyncSession, species_id: str) -> TepSpecies:

@@ -8,9 +8,9 @@ from landfall.domain.enums import LicenceType
 from landfall.errors import AuthenticationError
 from landfall.models.accounts import User
 from landfall.schemas.auth import LoginBody, LoginReply, UserReply
+from landfall.services.accounts.rate_limits import Attempt, count_attempt, enforce_rate_limit
 from landfall.services.authorities import get_authorities
 from landfall.services.passwords import verify_password
-from landfall.services.rate_limits import Attempt, count_attempt, enforce_rate_limit
 from landfall.services.sessions import create_session_token
 
 

@@ -14,7 +14,7 @@ from landfall.models.licences import Licence
 from landfall.schemas.base import Page
 from landfall.schemas.fields import SearchText
 from landfall.schemas.users import CreateUserBody, OfficerCredentials, UserQuery, UserSummary
-from landfall.services.account_codes import send_invitation
+from landfall.services.accounts.codes import send_invitation
 from landfall.services.audit import record_audit_entry
 from landfall.services.changes import publish_change
 from landfall.services.paging import Keyset

@@ -13,10 +13,10 @@ from landfall.errors import ConflictError
 from landfall.models.accounts import User
 from landfall.models.licences import Licence
 from landfall.schemas.users import UserDetail, UserDetailsBody, UserSessionReply, UserSummary
-from landfall.services.account_codes import revoke_codes, send_invitation
+from landfall.services.accounts.codes import revoke_codes, send_invitation
+from landfall.services.accounts.users import build_email_taken_error, get_user, record_user_change
 from landfall.services.authorities import list_licences
 from landfall.services.sessions import list_user_sessions, revoke_user_sessions
-from landfall.services.users import build_email_taken_error, get_user, record_user_change
 
 
 async def get_user_detail(session: AsyncSession, user_id: UUID) -> UserDetail:

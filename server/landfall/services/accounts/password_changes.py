@@ -8,17 +8,17 @@ from landfall.domain.accounts import LimitedAction
 from landfall.errors import RuleError
 from landfall.models.accounts import User
 from landfall.schemas.auth import CodeRedemptionBody, LoginReply, PasswordChangeBody
-from landfall.services.account_codes import consume_code, revoke_codes, send_reset_code
-from landfall.services.login import (
+from landfall.services.accounts.codes import consume_code, revoke_codes, send_reset_code
+from landfall.services.accounts.login import (
     find_active_user,
     lock_user,
     start_session,
     verify_password_attempt,
 )
+from landfall.services.accounts.rate_limits import Attempt, count_attempt, enforce_rate_limit
+from landfall.services.accounts.users import get_user
 from landfall.services.passwords import hash_password
-from landfall.services.rate_limits import Attempt, count_attempt, enforce_rate_limit
 from landfall.services.sessions import Principal, revoke_user_sessions
-from landfall.services.users import get_user
 
 
 async def replace_password(

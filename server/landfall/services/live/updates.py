@@ -5,8 +5,8 @@ from collections.abc import AsyncGenerator
 
 from landfall.database import SessionQueue
 from landfall.schemas.live import UpdateMessage
-from landfall.services.change_listener import ChangeListener, Subscriber
 from landfall.services.eligibility import get_current_licence_id
+from landfall.services.live.change_listener import ChangeListener, Subscriber
 from landfall.services.sessions import authenticate_token
 
 SESSION_CHECK_INTERVAL_SECONDS = 60
