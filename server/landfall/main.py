@@ -13,9 +13,9 @@ from landfall.config import Settings
 from landfall.database import SessionQueue, create_database_engine, create_session_factory
 from landfall.routes import list_routers
 from landfall.routes.error_handlers import add_error_handlers
-from landfall.routes.etags import ETagMiddleware
-from landfall.routes.limits import BodyLimitMiddleware, RateLimitMiddleware
-from landfall.routes.middleware import ReplyHeadersMiddleware
+from landfall.routes.middleware.etags import ETagMiddleware
+from landfall.routes.middleware.limits import BodyLimitMiddleware, RateLimitMiddleware
+from landfall.routes.middleware.reply_headers import ReplyHeadersMiddleware
 from landfall.schemas.base import ErrorReply
 from landfall.services.live.change_listener import ChangeListener
 

@@ -8,7 +8,7 @@ from sqlalchemy import text
 
 from landfall import database
 from landfall.database import SessionQueue, create_database_engine
-from landfall.routes import limits
+from landfall.routes.middleware import limits
 from tests.support.factories import build_body
 from tests.support.live_server import get_token
 from tests.support.notices import (

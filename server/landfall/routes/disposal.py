@@ -3,21 +3,11 @@ from uuid import UUID
 from fastapi import APIRouter
 
 from landfall.routes.dependencies import CurrentFisher, DatabaseSession
-from landfall.routes.intake import RECEIPT_RESPONSES, Intake
 from landfall.schemas.base import Page
 from landfall.schemas.disposal import DisposalMailReply, ReceiverSummary
-from landfall.schemas.submission_bodies import DisposalRecordBody
-from landfall.schemas.submissions import Receipt
 from landfall.services.disposal import mails, receivers
-from landfall.services.submissions.disposal_record import DISPOSAL_RECORD
 
 router = APIRouter(tags=["disposal"])
-
-
-@router.post("/disposal-records", **RECEIPT_RESPONSES)
-async def create_disposal_record(body: DisposalRecordBody, intake: Intake) -> Receipt:
-    """Closes the operation, and queues a mail with a PDF for each registered buyer."""
-    return await intake.receive(DISPOSAL_RECORD, body)
 
 
 @router.get("/disposal-records/{submission_id}/mails")
