@@ -5,8 +5,8 @@ import pytest
 from landfall.domain.enums import LicenceType
 from landfall.domain.time import get_now
 from landfall.models.licences import Suspension
+from tests.support.clock import freeze_time
 from tests.support.factories import create_licence, create_user, save_records
-from tests.support.notices import freeze_time
 
 
 async def get_authorities(client):

@@ -10,6 +10,7 @@ from landfall.domain.time import get_now
 from landfall.models.mail import QueuedMail
 from landfall.services.mail_queue import enqueue_mail, send_due_mails
 from landfall.services.smtp import create_smtp_sender
+from tests.support.clock import advance_clock
 from tests.support.jobs import build_worker_settings, find_free_port, run_mail_sink
 
 
@@ -121,7 +122,7 @@ async def test_mail_is_sent_after_an_smtp_outage(session, sink, run_sender):
     recipient = await queue_mail(session)
     await run_sender(port=find_free_port())
 
-    with time_machine.travel(get_now() + timedelta(seconds=11)):
+    with advance_clock(timedelta(seconds=11)):
         await run_sender()
 
     assert len(sink.list_messages(recipient)) == 1

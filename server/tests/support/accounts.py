@@ -3,11 +3,9 @@
 import re
 from uuid import uuid4
 
-import time_machine
 from httpx import ASGITransport, AsyncClient
 from sqlalchemy import select
 
-from landfall.domain.time import get_now
 from landfall.models.mail import QueuedMail
 from landfall.services.passwords import hash_password
 from tests.support.factories import create_user
@@ -24,10 +22,6 @@ def build_client_at_new_source(app):
     """Return a client that is not signed in and shares its rate limits with no other test."""
     transport = ASGITransport(app, client=(uuid4().hex, 0))
     return AsyncClient(transport=transport, base_url="http://testserver")
-
-
-def advance_clock(duration):
-    return time_machine.travel(get_now() + duration)
 
 
 async def create_user_with_password(session, **fields):

@@ -3,7 +3,7 @@
 from landfall.domain.time import get_now, to_brisbane_date
 from landfall.models.receivers import Receiver
 from tests.support.factories import build_body, generate_code, save_records
-from tests.support.notices import CORAL_TROUT, get_operation, lodge
+from tests.support.notices import CORAL_TROUT, get_operation, lodge_submission
 
 
 def build_effort_day(operation, **fields):
@@ -46,7 +46,7 @@ async def create_receiver(session, **fields):
 
 
 async def lodge_day(client, day):
-    return await lodge(client, "/effort-days", day)
+    return await lodge_submission(client, "/effort-days", day)
 
 
 async def get_operation_status(client, operation):

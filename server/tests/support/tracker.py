@@ -1,19 +1,15 @@
 """Builders for pings and manual position reports."""
 
-from datetime import timedelta
-
 from sqlalchemy import delete
 
 from landfall.domain.time import get_now
 from landfall.models.tracker import FeedOutage, TrackerPing
 from tests.conftest import TEST_SETTINGS
-from tests.support.factories import build_body, build_pre_trip_notice
+from tests.support.clock import format_time_ago
+from tests.support.factories import build_body
+from tests.support.notices import start_operation
 
 PROVIDER_HEADERS = {"X-Api-Key": TEST_SETTINGS["TRACKER_API_KEY"]}
-
-
-def format_time_ago(**age):
-    return (get_now() - timedelta(**age)).isoformat()
 
 
 def build_ping(vessel, at=None, **fields):
@@ -34,11 +30,10 @@ async def get_tracker(client, vessel):
     return (await client.get(f"/tracker/{vessel.id}")).json()
 
 
-async def start_trip(client, fisher, **fields):
+async def start_departed_operation(client, fisher, **fields):
     """Lodge a trip that departed a day ago, and return its operation id."""
-    notice = build_pre_trip_notice(fisher, **({"departAt": format_time_ago(days=1)} | fields))
-    (await client.post("/pre-trip-notices", json=notice)).raise_for_status()
-    return notice["id"]
+    defaults = {"departAt": format_time_ago(days=1)}
+    return (await start_operation(client, fisher, **(defaults | fields)))["id"]
 
 
 async def reset_feed(session):

@@ -121,26 +121,6 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
-    "/disposal-records": {
-        parameters: {
-            query?: never;
-            header?: never;
-            path?: never;
-            cookie?: never;
-        };
-        get?: never;
-        put?: never;
-        /**
-         * Create Disposal Record
-         * @description Closes the operation, and queues a mail with a PDF for each registered buyer.
-         */
-        post: operations["create_disposal_record"];
-        delete?: never;
-        options?: never;
-        head?: never;
-        patch?: never;
-        trace?: never;
-    };
     "/disposal-records/{submission_id}/mails": {
         parameters: {
             query?: never;
@@ -175,26 +155,6 @@ export interface paths {
         get: operations["list_receivers"];
         put?: never;
         post?: never;
-        delete?: never;
-        options?: never;
-        head?: never;
-        patch?: never;
-        trace?: never;
-    };
-    "/effort-days": {
-        parameters: {
-            query?: never;
-            header?: never;
-            path?: never;
-            cookie?: never;
-        };
-        get?: never;
-        put?: never;
-        /**
-         * Create Effort Day
-         * @description A second submission for a date supersedes the first, and both are kept.
-         */
-        post: operations["create_effort_day"];
         delete?: never;
         options?: never;
         head?: never;
@@ -366,7 +326,7 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
-    "/manual-position-reports": {
+    "/pre-trip-notices": {
         parameters: {
             query?: never;
             header?: never;
@@ -375,8 +335,8 @@ export interface paths {
         };
         get?: never;
         put?: never;
-        /** Create Manual Position Report */
-        post: operations["create_manual_position_report"];
+        /** Create Pre Trip Notice */
+        post: operations["create_pre_trip_notice"];
         delete?: never;
         options?: never;
         head?: never;
@@ -431,6 +391,80 @@ export interface paths {
          * @description Allowed whatever the fisher's eligibility and the state of the submission.
          */
         post: operations["create_query_reply"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/effort-days": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /**
+         * Create Effort Day
+         * @description A second submission for a date supersedes the first, and both are kept.
+         */
+        post: operations["create_effort_day"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/disposal-records": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /**
+         * Create Disposal Record
+         * @description Closes the operation, and queues a mail with a PDF for each registered buyer.
+         */
+        post: operations["create_disposal_record"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/manual-position-reports": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Create Manual Position Report */
+        post: operations["create_manual_position_report"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/tep-reports": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Create Tep Report */
+        post: operations["create_tep_report"];
         delete?: never;
         options?: never;
         head?: never;
@@ -804,23 +838,6 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
-    "/pre-trip-notices": {
-        parameters: {
-            query?: never;
-            header?: never;
-            path?: never;
-            cookie?: never;
-        };
-        get?: never;
-        put?: never;
-        /** Create Pre Trip Notice */
-        post: operations["create_pre_trip_notice"];
-        delete?: never;
-        options?: never;
-        head?: never;
-        patch?: never;
-        trace?: never;
-    };
     "/me/quota": {
         parameters: {
             query?: never;
@@ -983,23 +1000,6 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
-    "/tep-reports": {
-        parameters: {
-            query?: never;
-            header?: never;
-            path?: never;
-            cookie?: never;
-        };
-        get?: never;
-        put?: never;
-        /** Create Tep Report */
-        post: operations["create_tep_report"];
-        delete?: never;
-        options?: never;
-        head?: never;
-        patch?: never;
-        trace?: never;
-    };
     "/tep/species": {
         parameters: {
             query?: never;
@@ -1076,8 +1076,8 @@ export interface paths {
             path?: never;
             cookie?: never;
         };
-        /** Read Tracker */
-        get: operations["read_tracker"];
+        /** Get Tracker */
+        get: operations["get_tracker"];
         put?: never;
         post?: never;
         delete?: never;
@@ -1093,8 +1093,8 @@ export interface paths {
             path?: never;
             cookie?: never;
         };
-        /** Read Tracker Board */
-        get: operations["read_tracker_board"];
+        /** Get Tracker Board */
+        get: operations["get_tracker_board"];
         put?: never;
         post?: never;
         delete?: never;
@@ -3144,48 +3144,6 @@ export interface operations {
             };
         };
     };
-    create_disposal_record: {
-        parameters: {
-            query?: never;
-            header?: never;
-            path?: never;
-            cookie?: never;
-        };
-        requestBody: {
-            content: {
-                "application/json": components["schemas"]["DisposalRecordBody"];
-            };
-        };
-        responses: {
-            /** @description A replay: the original receipt */
-            200: {
-                headers: {
-                    [name: string]: unknown;
-                };
-                content: {
-                    "application/json": components["schemas"]["Receipt"];
-                };
-            };
-            /** @description Successful Response */
-            201: {
-                headers: {
-                    [name: string]: unknown;
-                };
-                content: {
-                    "application/json": components["schemas"]["Receipt"];
-                };
-            };
-            /** @description A refusal, with its reason */
-            "4XX": {
-                headers: {
-                    [name: string]: unknown;
-                };
-                content: {
-                    "application/json": components["schemas"]["ErrorReply"];
-                };
-            };
-        };
-    };
     list_disposal_mails: {
         parameters: {
             query?: never;
@@ -3233,48 +3191,6 @@ export interface operations {
                 };
                 content: {
                     "application/json": components["schemas"]["Page_ReceiverSummary_"];
-                };
-            };
-            /** @description A refusal, with its reason */
-            "4XX": {
-                headers: {
-                    [name: string]: unknown;
-                };
-                content: {
-                    "application/json": components["schemas"]["ErrorReply"];
-                };
-            };
-        };
-    };
-    create_effort_day: {
-        parameters: {
-            query?: never;
-            header?: never;
-            path?: never;
-            cookie?: never;
-        };
-        requestBody: {
-            content: {
-                "application/json": components["schemas"]["EffortDayBody"];
-            };
-        };
-        responses: {
-            /** @description A replay: the original receipt */
-            200: {
-                headers: {
-                    [name: string]: unknown;
-                };
-                content: {
-                    "application/json": components["schemas"]["Receipt"];
-                };
-            };
-            /** @description Successful Response */
-            201: {
-                headers: {
-                    [name: string]: unknown;
-                };
-                content: {
-                    "application/json": components["schemas"]["Receipt"];
                 };
             };
             /** @description A refusal, with its reason */
@@ -3597,7 +3513,7 @@ export interface operations {
             };
         };
     };
-    create_manual_position_report: {
+    create_pre_trip_notice: {
         parameters: {
             query?: never;
             header?: never;
@@ -3606,7 +3522,7 @@ export interface operations {
         };
         requestBody: {
             content: {
-                "application/json": components["schemas"]["ManualPositionReportBody"];
+                "application/json": components["schemas"]["PreTripNoticeBody"];
             };
         };
         responses: {
@@ -3733,6 +3649,174 @@ export interface operations {
         requestBody: {
             content: {
                 "application/json": components["schemas"]["QueryReplyBody"];
+            };
+        };
+        responses: {
+            /** @description A replay: the original receipt */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Receipt"];
+                };
+            };
+            /** @description Successful Response */
+            201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Receipt"];
+                };
+            };
+            /** @description A refusal, with its reason */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorReply"];
+                };
+            };
+        };
+    };
+    create_effort_day: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["EffortDayBody"];
+            };
+        };
+        responses: {
+            /** @description A replay: the original receipt */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Receipt"];
+                };
+            };
+            /** @description Successful Response */
+            201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Receipt"];
+                };
+            };
+            /** @description A refusal, with its reason */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorReply"];
+                };
+            };
+        };
+    };
+    create_disposal_record: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["DisposalRecordBody"];
+            };
+        };
+        responses: {
+            /** @description A replay: the original receipt */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Receipt"];
+                };
+            };
+            /** @description Successful Response */
+            201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Receipt"];
+                };
+            };
+            /** @description A refusal, with its reason */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorReply"];
+                };
+            };
+        };
+    };
+    create_manual_position_report: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["ManualPositionReportBody"];
+            };
+        };
+        responses: {
+            /** @description A replay: the original receipt */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Receipt"];
+                };
+            };
+            /** @description Successful Response */
+            201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Receipt"];
+                };
+            };
+            /** @description A refusal, with its reason */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorReply"];
+                };
+            };
+        };
+    };
+    create_tep_report: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["TepReportBody"];
             };
         };
         responses: {
@@ -4661,48 +4745,6 @@ export interface operations {
             };
         };
     };
-    create_pre_trip_notice: {
-        parameters: {
-            query?: never;
-            header?: never;
-            path?: never;
-            cookie?: never;
-        };
-        requestBody: {
-            content: {
-                "application/json": components["schemas"]["PreTripNoticeBody"];
-            };
-        };
-        responses: {
-            /** @description A replay: the original receipt */
-            200: {
-                headers: {
-                    [name: string]: unknown;
-                };
-                content: {
-                    "application/json": components["schemas"]["Receipt"];
-                };
-            };
-            /** @description Successful Response */
-            201: {
-                headers: {
-                    [name: string]: unknown;
-                };
-                content: {
-                    "application/json": components["schemas"]["Receipt"];
-                };
-            };
-            /** @description A refusal, with its reason */
-            "4XX": {
-                headers: {
-                    [name: string]: unknown;
-                };
-                content: {
-                    "application/json": components["schemas"]["ErrorReply"];
-                };
-            };
-        };
-    };
     get_own_quota: {
         parameters: {
             query?: never;
@@ -4984,48 +5026,6 @@ export interface operations {
             };
         };
     };
-    create_tep_report: {
-        parameters: {
-            query?: never;
-            header?: never;
-            path?: never;
-            cookie?: never;
-        };
-        requestBody: {
-            content: {
-                "application/json": components["schemas"]["TepReportBody"];
-            };
-        };
-        responses: {
-            /** @description A replay: the original receipt */
-            200: {
-                headers: {
-                    [name: string]: unknown;
-                };
-                content: {
-                    "application/json": components["schemas"]["Receipt"];
-                };
-            };
-            /** @description Successful Response */
-            201: {
-                headers: {
-                    [name: string]: unknown;
-                };
-                content: {
-                    "application/json": components["schemas"]["Receipt"];
-                };
-            };
-            /** @description A refusal, with its reason */
-            "4XX": {
-                headers: {
-                    [name: string]: unknown;
-                };
-                content: {
-                    "application/json": components["schemas"]["ErrorReply"];
-                };
-            };
-        };
-    };
     list_tep_species: {
         parameters: {
             query?: never;
@@ -5185,7 +5185,7 @@ export interface operations {
             };
         };
     };
-    read_tracker: {
+    get_tracker: {
         parameters: {
             query?: never;
             header?: never;
@@ -5216,7 +5216,7 @@ export interface operations {
             };
         };
     };
-    read_tracker_board: {
+    get_tracker_board: {
         parameters: {
             query?: never;
             header?: never;

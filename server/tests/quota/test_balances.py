@@ -4,6 +4,7 @@ import pytest
 
 from landfall.domain.time import get_now
 from landfall.models.licences import Suspension
+from tests.support.clock import freeze_time
 from tests.support.factories import create_colleague, save_records
 from tests.support.notices import (
     CORAL_TROUT,
@@ -15,7 +16,6 @@ from tests.support.notices import (
     build_retained_notice,
     build_weight_notice,
     create_quota_unit,
-    freeze_time,
     get_balance,
     get_operation,
     get_reported_kg,

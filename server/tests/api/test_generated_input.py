@@ -6,7 +6,6 @@ Set EXAMPLES_PER_ROUTE for a longer run.
 import json
 import os
 from functools import cache
-from pathlib import Path
 from urllib.parse import quote, urlencode
 from uuid import uuid4
 
@@ -19,14 +18,15 @@ from hypothesis_jsonschema import from_schema
 from landfall.domain.enums import Role
 from landfall.domain.time import get_now, to_brisbane_date
 from tests.conftest import TEST_SETTINGS
+from tests.support.clock import format_from_now
+from tests.support.contract import CONTRACT
 from tests.support.factories import create_user
-from tests.support.notices import CORAL_TROUT, build_retained_notice, format_from_now, lodge_notice
+from tests.support.notices import CORAL_TROUT, build_retained_notice, lodge_notice
 
 EXAMPLES_PER_ROUTE = int(os.environ.get("EXAMPLES_PER_ROUTE", "8"))
-OPENAPI = json.loads((Path(__file__).parents[1] / "openapi.json").read_text(encoding="utf-8"))
 ROUTES = [
     pytest.param(method, path, operation, id=f"{method} {path}")
-    for path, operations in OPENAPI["paths"].items()
+    for path, operations in CONTRACT["paths"].items()
     for method, operation in operations.items()
 ]
 AWKWARD_VALUES = [
@@ -45,14 +45,14 @@ def resolve_references(schema):
         return schema
     if "$ref" in schema:
         name = schema["$ref"].rpartition("/")[2]
-        return resolve_references(OPENAPI["components"]["schemas"][name])
+        return resolve_references(CONTRACT["components"]["schemas"][name])
     return {key: resolve_references(value) for key, value in schema.items()}
 
 
 @cache
 def build_request_strategy(method, path):
     """Generate one dictionary of the parameters by name, with the body under "body"."""
-    operation = OPENAPI["paths"][path][method]
+    operation = CONTRACT["paths"][path][method]
     parameters = operation.get("parameters", [])
     properties = {parameter["name"]: parameter["schema"] for parameter in parameters}
     required = [parameter["name"] for parameter in parameters if parameter.get("required")]
@@ -91,17 +91,19 @@ def list_field_names(value):
 
 
 async def send_request(client, method, path, operation, fields):
-    def encode(value):
+    def encode_value(value):
         return str(value).encode(errors="surrogatepass")
 
-    query = {name: encode(value) for name, value in fields.items() if value is not None}
+    query = {name: encode_value(value) for name, value in fields.items() if value is not None}
     query.pop("body", None)
     for name in [name for name in fields if f"{{{name}}}" in path]:
         path = path.replace(f"{{{name}}}", quote(query.pop(name, b""), safe=""))
     url = f"{path}?{urlencode(query)}"
     headers = {"X-Api-Key": TEST_SETTINGS["TRACKER_API_KEY"]}
     if "multipart/form-data" in operation.get("requestBody", {}).get("content", {}):
-        return await client.request(method, url, headers=headers, files={"file": encode(fields)})
+        return await client.request(
+            method, url, headers=headers, files={"file": encode_value(fields)}
+        )
     headers["Content-Type"] = "application/json"
     return await client.request(
         method, url, headers=headers, content=json.dumps(fields.get("body"))

@@ -1,18 +1,18 @@
 import pytest
 
+from tests.support.clock import format_from_now
 from tests.support.notices import (
     build_amending_notice,
     build_weight_notice,
-    format_from_now,
     get_detail,
     get_refusal,
-    lodge,
     lodge_notice,
+    lodge_submission,
 )
 
 
 async def lodge_amendment(client, notice):
-    return await lodge(client, "/amending-notices", notice)
+    return await lodge_submission(client, "/amending-notices", notice)
 
 
 async def get_old_place(client, notice):

@@ -6,8 +6,6 @@ from landfall.services.accounts import login
 from landfall.services.passwords import hash_password, verify_password
 from tests.support.accounts import (
     PASSWORD,
-    advance_clock,
-    build_client_at_new_source,
     create_user_with_password,
     generate_email,
     is_signed_in,
@@ -16,12 +14,8 @@ from tests.support.accounts import (
     post_login,
     post_reset_request,
 )
+from tests.support.clock import advance_clock
 from tests.support.factories import create_user
-
-
-@pytest.fixture
-def client(app):
-    return build_client_at_new_source(app)
 
 
 @pytest.fixture

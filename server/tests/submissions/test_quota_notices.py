@@ -3,6 +3,7 @@ from uuid import uuid4
 
 import pytest
 
+from tests.support.clock import format_from_now
 from tests.support.notices import (
     CORAL_TROUT,
     build_correction,
@@ -12,7 +13,6 @@ from tests.support.notices import (
     build_retained_notice,
     build_weight_notice,
     close_operation,
-    format_from_now,
     get_balance,
     get_detail,
     get_operation,

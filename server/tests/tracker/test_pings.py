@@ -10,8 +10,9 @@ from sqlalchemy import func, select
 from landfall.models.tracker import TrackerPing
 from landfall.services.changes import CHANGE_CHANNEL
 from landfall.services.tracker.pings import delete_expired_pings
+from tests.support.clock import format_time_ago
 from tests.support.factories import save_records
-from tests.support.tracker import build_ping, format_time_ago, get_tracker, post_pings
+from tests.support.tracker import build_ping, get_tracker, post_pings
 
 
 async def count_pings(session, vessel):

@@ -2,44 +2,37 @@ import asyncio
 from datetime import timedelta
 
 import pytest
-import time_machine
 from sqlalchemy import select, update
 
 from landfall.domain.enums import OperationStatus
-from landfall.domain.time import get_now
 from landfall.models.mail import QueuedMail
 from landfall.models.operations import Operation
 from landfall.models.tracker import TrackerFault
 from landfall.services.tracker.faults import update_tracker_faults
+from tests.support.clock import advance_clock, format_time_ago
 from tests.support.factories import save_records
 from tests.support.jobs import run_mail_sink, run_worker, wait_until
 from tests.support.tracker import (
     build_ping,
-    format_time_ago,
     get_tracker,
     post_pings,
-    reset_feed,
-    start_trip,
+    start_departed_operation,
 )
 
-
-@pytest.fixture(autouse=True)
-async def running_feed(session, other_fisher, anonymous_client):
-    await reset_feed(session)
-    await post_pings(anonymous_client, build_ping(other_fisher.vessel))
+pytestmark = pytest.mark.usefixtures("running_feed")
 
 
 @pytest.fixture
 async def silent_trip(fisher, fisher_client):
     """The operation id of a trawl trip whose last ping is 3 hours old."""
     await post_pings(fisher_client, build_ping(fisher.vessel, format_time_ago(hours=3)))
-    return await start_trip(fisher_client, fisher, symbol="T1")
+    return await start_departed_operation(fisher_client, fisher, symbol="T1")
 
 
 @pytest.fixture
 async def reporting_trip(fisher, fisher_client):
     await post_pings(fisher_client, build_ping(fisher.vessel))
-    return await start_trip(fisher_client, fisher)
+    return await start_departed_operation(fisher_client, fisher)
 
 
 @pytest.fixture
@@ -65,10 +58,6 @@ async def list_mail_bodies(session, fisher):
     return list(await session.scalars(query))
 
 
-def travel_ahead(**duration):
-    return time_machine.travel(get_now() + timedelta(**duration))
-
-
 @pytest.mark.usefixtures("silent_trip")
 async def test_fault_mail_gives_the_reporting_interval(session, fisher, run_job):
     await run_job()
@@ -78,7 +67,7 @@ async def test_fault_mail_gives_the_reporting_interval(session, fisher, run_job)
 
 
 async def test_fault_mail_for_a_tender_says_to_phone(session, fisher, fisher_client, run_job):
-    await start_trip(fisher_client, fisher, vesselId=str(fisher.tender.id))
+    await start_departed_operation(fisher_client, fisher, vesselId=str(fisher.tender.id))
 
     await run_job()
 
@@ -95,7 +84,7 @@ async def test_overlapping_runs_mail_a_fault_once(session, fisher, run_job):
 
 async def test_delayed_tracker_has_no_fault(session, fisher, fisher_client, run_job):
     await post_pings(fisher_client, build_ping(fisher.vessel, format_time_ago(minutes=119)))
-    await start_trip(fisher_client, fisher)
+    await start_departed_operation(fisher_client, fisher)
 
     await run_job()
 
@@ -103,7 +92,7 @@ async def test_delayed_tracker_has_no_fault(session, fisher, fisher_client, run_
 
 
 async def test_vessel_that_has_not_departed_has_no_fault(session, fisher, fisher_client, run_job):
-    await start_trip(fisher_client, fisher, departAt=format_time_ago(hours=-2))
+    await start_departed_operation(fisher_client, fisher, departAt=format_time_ago(hours=-2))
 
     await run_job()
 
@@ -138,7 +127,7 @@ async def test_second_fault_of_a_trip_is_mailed_again(session, fisher, anonymous
     await post_pings(anonymous_client, build_ping(fisher.vessel, format_time_ago(minutes=110)))
     await run_job()
 
-    with travel_ahead(minutes=11):
+    with advance_clock(timedelta(minutes=11)):
         await run_job()
 
     assert await list_fault_states(session, fisher.vessel) == ["closed", "open"]
@@ -147,7 +136,7 @@ async def test_second_fault_of_a_trip_is_mailed_again(session, fisher, anonymous
 
 @pytest.mark.usefixtures("reporting_trip")
 async def test_silence_of_the_whole_feed_sends_no_mail(session, fisher, run_job):
-    with travel_ahead(hours=3):
+    with advance_clock(timedelta(hours=3)):
         await run_job()
 
     assert await list_mail_bodies(session, fisher) == []
@@ -165,7 +154,7 @@ async def test_tracker_gets_30_minutes_to_return_after_an_outage(
     expected_mail_count,
 ):
     for minutes in (0, 15, minutes_since_outage):
-        with travel_ahead(hours=3, minutes=minutes):
+        with advance_clock(timedelta(hours=3, minutes=minutes)):
             await post_pings(anonymous_client, build_ping(other_fisher.vessel))
             await run_job()
 
@@ -174,7 +163,7 @@ async def test_tracker_gets_30_minutes_to_return_after_an_outage(
 
 @pytest.mark.usefixtures("reporting_trip")
 async def test_fisher_is_told_of_an_outage_that_silenced_the_tracker(fisher, fisher_client):
-    with travel_ahead(hours=3):
+    with advance_clock(timedelta(hours=3)):
         tracker = await get_tracker(fisher_client, fisher.vessel)
 
     assert tracker["isFeedOutage"] is True
@@ -182,7 +171,7 @@ async def test_fisher_is_told_of_an_outage_that_silenced_the_tracker(fisher, fis
 
 @pytest.mark.usefixtures("silent_trip")
 async def test_outage_does_not_excuse_an_earlier_fault(fisher, fisher_client):
-    with travel_ahead(hours=3):
+    with advance_clock(timedelta(hours=3)):
         tracker = await get_tracker(fisher_client, fisher.vessel)
 
     assert tracker["isFeedOutage"] is False

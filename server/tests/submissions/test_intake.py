@@ -8,6 +8,7 @@ from sqlalchemy.exc import IntegrityError
 
 from landfall.domain.time import get_now
 from landfall.models.licences import Suspension
+from tests.support.clock import format_from_now, freeze_time
 from tests.support.factories import build_body, build_pre_trip_notice, save_records
 from tests.support.notices import (
     CORAL_TROUT,
@@ -16,12 +17,10 @@ from tests.support.notices import (
     build_retained_notice,
     build_weight_notice,
     close_operation,
-    format_from_now,
-    freeze_time,
     get_refusal,
     get_reported_kg,
-    lodge,
     lodge_notice,
+    lodge_submission,
     start_operation,
 )
 
@@ -162,7 +161,9 @@ async def test_clock_over_five_minutes_fast_is_flagged(
     with freeze_time("2027-03-10 08:00"):
         notice = build_pre_trip_notice(fisher, submittedAt=format_from_now(seconds=skew_seconds))
 
-        receipt = await lodge(await create_client(fisher.user), "/pre-trip-notices", notice)
+        receipt = await lodge_submission(
+            await create_client(fisher.user), "/pre-trip-notices", notice
+        )
 
     assert receipt["flags"] == expected_flags
 
@@ -192,7 +193,7 @@ async def test_database_refuses_to_change_a_received_record(
 ):
     operation = await start_operation(fisher_client, fisher)
     reply = build_body(submissionId=operation["id"], note="The crew is 3.")
-    await lodge(fisher_client, "/query-replies", reply)
+    await lodge_submission(fisher_client, "/query-replies", reply)
 
     with pytest.raises(IntegrityError, match="is not allowed"):
         await session.execute(text(statement), {"id": operation["id"]})

@@ -1,5 +1,6 @@
 import pytest
 
+from tests.support.clock import format_from_now
 from tests.support.notices import (
     BLUE_SWIMMER_CRAB,
     CORAL_TROUT,
@@ -11,7 +12,6 @@ from tests.support.notices import (
     build_prior_notice,
     build_retained_notice,
     build_weight_notice,
-    format_from_now,
     lodge_notice,
     start_operation,
 )

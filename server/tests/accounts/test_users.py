@@ -15,7 +15,7 @@ async def list_users(officer_client, **params):
     return (await officer_client.get("/officer/users", params=params)).json()
 
 
-def list_ids(page):
+def list_page_ids(page):
     return [item["id"] for item in page["items"]]
 
 
@@ -45,7 +45,7 @@ async def test_search_matches_the_words_of_a_name_in_any_order(officer_client, s
 
     page = await list_users(officer_client, search=f"{surname.lower()} mia")
 
-    assert list_ids(page) == [str(user.id)]
+    assert list_page_ids(page) == [str(user.id)]
 
 
 async def test_search_matches_a_name_typed_with_a_curly_apostrophe(officer_client, session):
@@ -54,13 +54,13 @@ async def test_search_matches_a_name_typed_with_a_curly_apostrophe(officer_clien
 
     page = await list_users(officer_client, search=f"{given_name} O’Brien")
 
-    assert list_ids(page) == [str(user.id)]
+    assert list_page_ids(page) == [str(user.id)]
 
 
 async def test_search_matches_a_licence_number(officer_client, fisher):
     page = await list_users(officer_client, search=fisher.primary_licence.number)
 
-    assert list_ids(page) == [str(fisher.user.id)]
+    assert list_page_ids(page) == [str(fisher.user.id)]
 
 
 async def test_search_takes_a_percent_sign_literally(officer_client, officer):
@@ -76,7 +76,7 @@ async def test_role_filter_leaves_out_the_other_role(officer_client, session):
 
     page = await list_users(officer_client, search=name, role="officer")
 
-    assert list_ids(page) == [str(officer.id)]
+    assert list_page_ids(page) == [str(officer.id)]
 
 
 async def test_pages_list_each_user_of_one_name_once(officer_client, session):
@@ -86,5 +86,5 @@ async def test_pages_list_each_user_of_one_name_once(officer_client, session):
     first_page = await list_users(officer_client, search=name, limit=2)
     last_page = await list_users(officer_client, search=name, cursor=first_page["nextCursor"])
 
-    assert list_ids(first_page) + list_ids(last_page) == sorted(expected_ids)
+    assert list_page_ids(first_page) + list_page_ids(last_page) == sorted(expected_ids)
     assert last_page["nextCursor"] is None

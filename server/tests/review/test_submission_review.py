@@ -14,8 +14,8 @@ from tests.support.notices import (
     get_detail,
     get_refusal,
     get_reported_kg,
-    lodge,
     lodge_notice,
+    lodge_submission,
 )
 
 QUERY_NOTE = "The docket shows 205 kg."
@@ -109,7 +109,7 @@ class TestReply:
         await query_submission(officer_client, notice)
 
     async def test_reply_returns_the_submission_for_review(self, fisher_client, notice):
-        await lodge(fisher_client, "/query-replies", build_reply(notice))
+        await lodge_submission(fisher_client, "/query-replies", build_reply(notice))
 
         submission = await get_detail(fisher_client, notice)
 
@@ -119,12 +119,12 @@ class TestReply:
     async def test_replayed_reply_adds_one_event(self, fisher_client, notice):
         reply = build_reply(notice)
         for _ in range(2):
-            await lodge(fisher_client, "/query-replies", reply)
+            await lodge_submission(fisher_client, "/query-replies", reply)
 
         assert list_event_kinds(await get_detail(fisher_client, notice)) == ["queried", "replied"]
 
     async def test_reply_is_not_listed_as_a_submission(self, fisher_client, notice):
-        await lodge(fisher_client, "/query-replies", build_reply(notice))
+        await lodge_submission(fisher_client, "/query-replies", build_reply(notice))
 
         items = (await fisher_client.get("/me/submissions")).json()["items"]
 

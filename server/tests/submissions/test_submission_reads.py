@@ -2,6 +2,7 @@ from base64 import urlsafe_b64encode
 
 import pytest
 
+from tests.support.clock import freeze_time
 from tests.support.factories import build_body, create_colleague
 from tests.support.notices import (
     build_amending_notice,
@@ -9,10 +10,9 @@ from tests.support.notices import (
     build_retained_notice,
     build_weight_notice,
     close_operation,
-    freeze_time,
     get_refusal,
-    lodge,
     lodge_notice,
+    lodge_submission,
     start_operation,
 )
 
@@ -86,10 +86,10 @@ async def test_new_phone_gets_a_whole_trip_in_receipt_order(
     weight_notice = build_weight_notice(active_operation)
     disposal_record = build_body(operationId=active_operation["id"], lines=[])
     receipts = [
-        await lodge(fisher_client, "/amending-notices", amendment),
+        await lodge_submission(fisher_client, "/amending-notices", amendment),
         await lodge_notice(fisher_client, prior_notice),
         await lodge_notice(fisher_client, weight_notice),
-        await lodge(fisher_client, "/disposal-records", disposal_record),
+        await lodge_submission(fisher_client, "/disposal-records", disposal_record),
     ]
     new_phone_client = await create_client(fisher.user)
 

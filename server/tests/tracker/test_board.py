@@ -1,24 +1,17 @@
 from datetime import timedelta
 
 import pytest
-import time_machine
 
-from landfall.domain.time import get_now
+from tests.support.clock import advance_clock, format_time_ago
 from tests.support.factories import create_fisher
 from tests.support.tracker import (
     build_manual_report,
     build_ping,
-    format_time_ago,
     post_pings,
-    reset_feed,
-    start_trip,
+    start_departed_operation,
 )
 
-
-@pytest.fixture(autouse=True)
-async def running_feed(session, other_fisher, anonymous_client):
-    await reset_feed(session)
-    await post_pings(anonymous_client, build_ping(other_fisher.vessel))
+pytestmark = pytest.mark.usefixtures("running_feed")
 
 
 @pytest.fixture
@@ -26,7 +19,7 @@ def create_vessel_at_sea(session, create_client):
     async def create_vessel(ping_age_minutes, symbol="RQ", report_age_minutes=None):
         fisher = await create_fisher(session)
         client = await create_client(fisher.user)
-        await start_trip(client, fisher, symbol=symbol)
+        await start_departed_operation(client, fisher, symbol=symbol)
         await post_pings(
             client, build_ping(fisher.vessel, format_time_ago(minutes=ping_age_minutes))
         )
@@ -76,8 +69,8 @@ async def test_vessel_in_port_is_not_listed(fisher, officer_client):
 
 
 async def test_vessel_with_two_active_trips_is_listed_once(fisher, fisher_client, officer_client):
-    await start_trip(fisher_client, fisher)
-    newest_operation_id = await start_trip(fisher_client, fisher)
+    await start_departed_operation(fisher_client, fisher)
+    newest_operation_id = await start_departed_operation(fisher_client, fisher)
 
     [item] = await list_board_items(officer_client, fisher.vessel)
 
@@ -85,7 +78,7 @@ async def test_vessel_with_two_active_trips_is_listed_once(fisher, fisher_client
 
 
 async def test_silence_of_the_whole_feed_is_shown_as_an_outage(officer_client):
-    with time_machine.travel(get_now() + timedelta(minutes=31)):
+    with advance_clock(timedelta(minutes=31)):
         board = (await officer_client.get("/officer/trackers")).json()
 
     assert board["feedState"] == "outage"
@@ -94,7 +87,7 @@ async def test_silence_of_the_whole_feed_is_shown_as_an_outage(officer_client):
 async def test_outage_makes_no_report_overdue(officer_client, create_vessel_at_sea):
     vessel = await create_vessel_at_sea(5, symbol="T1")
 
-    with time_machine.travel(get_now() + timedelta(hours=3)):
+    with advance_clock(timedelta(hours=3)):
         [item] = await list_board_items(officer_client, vessel)
 
     assert item["isOverdue"] is False

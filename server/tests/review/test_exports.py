@@ -12,7 +12,12 @@ from landfall.services.exports import quota_balances, submissions
 from tests.support.factories import save_records
 from tests.support.inbox import store_submission
 from tests.support.logbook import build_effort_day
-from tests.support.notices import build_weight_notice, create_quota_unit, lodge, lodge_notice
+from tests.support.notices import (
+    build_weight_notice,
+    create_quota_unit,
+    lodge_notice,
+    lodge_submission,
+)
 
 
 async def download_rows(officer_client, name, **params):
@@ -76,7 +81,7 @@ async def test_submission_is_exported_in_words_and_brisbane_time(session, fisher
 async def test_effort_day_is_exported_with_its_effort(
     fisher, fisher_client, officer_client, active_operation
 ):
-    await lodge(fisher_client, "/effort-days", build_effort_day(active_operation))
+    await lodge_submission(fisher_client, "/effort-days", build_effort_day(active_operation))
 
     [row] = await download_submissions(officer_client, fisher, entityType=EntityType.EFFORT_DAY)
 

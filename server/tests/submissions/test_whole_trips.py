@@ -11,8 +11,8 @@ from tests.support.notices import (
     build_lines,
     build_prior_notice,
     build_weight_notice,
-    lodge,
     lodge_notice,
+    lodge_submission,
     start_operation,
 )
 
@@ -39,7 +39,7 @@ async def test_trip_runs_from_pre_trip_notice_to_closed(
     await lodge_notice(fisher_client, build_prior_notice(trip, lines=lines))
     await lodge_notice(fisher_client, build_weight_notice(trip, lines=lines))
     record = build_disposal_record(trip, build_disposal_line(80, buyer_number, species))
-    await lodge(fisher_client, "/disposal-records", record)
+    await lodge_submission(fisher_client, "/disposal-records", record)
 
     [operation] = (await fisher_client.get("/me/operations")).json()["items"]
     assert operation["status"] == "closed"

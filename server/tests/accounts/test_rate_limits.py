@@ -13,25 +13,14 @@ from landfall.services.accounts.rate_limits import (
     WINDOW,
 )
 from tests.support.accounts import (
-    advance_clock,
     build_client_at_new_source,
-    create_user_with_password,
     generate_email,
     list_mailed_codes,
     post_code,
     post_login,
     post_reset_request,
 )
-
-
-@pytest.fixture
-def client(app):
-    return build_client_at_new_source(app)
-
-
-@pytest.fixture
-async def user(session):
-    return await create_user_with_password(session)
+from tests.support.clock import advance_clock
 
 
 async def post_wrong_passwords(client, email, count=ATTEMPT_LIMIT):

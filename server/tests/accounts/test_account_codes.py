@@ -8,7 +8,6 @@ from landfall.domain.accounts import hash_account_code
 from landfall.models.accounts import AccountCode
 from tests.support.accounts import (
     NEW_PASSWORD,
-    advance_clock,
     build_client_at_new_source,
     create_user_with_password,
     generate_email,
@@ -18,11 +17,7 @@ from tests.support.accounts import (
     post_login,
     post_reset_request,
 )
-
-
-@pytest.fixture
-def client(app):
-    return build_client_at_new_source(app)
+from tests.support.clock import advance_clock
 
 
 @pytest.fixture
@@ -33,11 +28,6 @@ async def invitation(officer_client, session):
     await officer_client.post("/officer/users", json=body)
     [code] = await list_mailed_codes(session, email)
     return email, code
-
-
-@pytest.fixture
-async def user(session):
-    return await create_user_with_password(session)
 
 
 @pytest.fixture

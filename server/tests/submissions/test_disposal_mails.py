@@ -22,8 +22,8 @@ from tests.support.notices import (
     REDTHROAT_EMPEROR,
     build_lines,
     build_weight_notice,
-    lodge,
     lodge_notice,
+    lodge_submission,
 )
 
 
@@ -37,7 +37,7 @@ async def lodge_disposal(session, fisher_client, active_operation):
 
     async def lodge_lines(*lines):
         record = build_disposal_record(active_operation, *lines)
-        await lodge(fisher_client, "/disposal-records", record)
+        await lodge_submission(fisher_client, "/disposal-records", record)
         return record
 
     return lodge_lines

@@ -4,14 +4,14 @@ from datetime import datetime
 
 import pytest
 
+from tests.support.clock import freeze_time
 from tests.support.factories import build_body
 from tests.support.notices import (
     build_emergency_notice,
     build_prior_notice,
     build_weight_notice,
-    freeze_time,
     get_operation,
-    lodge,
+    lodge_submission,
     start_operation,
 )
 from tests.support.rule_cases import read_rule_cases
@@ -82,7 +82,7 @@ async def test_operation_state(fisher, fisher_client, case):
     for submission in others:
         identity = {name: submission[name] for name in ["id", "submittedAt"] if name in submission}
         body = build_body(operationId=operation["id"], **identity, **submission["content"])
-        await lodge(fisher_client, PATHS[submission["entityType"]], body)
+        await lodge_submission(fisher_client, PATHS[submission["entityType"]], body)
 
     state = await get_operation(fisher_client, operation)
     assert parse_state(state) == parse_state(case["expected"])

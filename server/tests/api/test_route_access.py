@@ -14,8 +14,8 @@ from tests.support.notices import (
     build_correction,
     build_prior_notice,
     build_weight_notice,
-    lodge,
     lodge_notice,
+    lodge_submission,
     start_operation,
 )
 from tests.support.tracker import build_manual_report
@@ -86,11 +86,11 @@ async def records(fisher, fisher_client, officer_client, quota_unit):
     closed, landed, active = [await start_operation(fisher_client, fisher) for _ in range(3)]
     await lodge_notice(fisher_client, build_weight_notice(closed))
     disposal_record = build_disposal_record(closed)
-    await lodge(fisher_client, "/disposal-records", disposal_record)
+    await lodge_submission(fisher_client, "/disposal-records", disposal_record)
     weight_notice = build_weight_notice(landed)
     await lodge_notice(fisher_client, weight_notice)
     query_path = f"/officer/submissions/{weight_notice['id']}/query"
-    await lodge(officer_client, query_path, {"note": "Please check the weight."})
+    await lodge_submission(officer_client, query_path, {"note": "Please check the weight."})
     return LicenceRecords(
         fisher, active, landed, weight_notice, disposal_record, str(quota_unit.id)
     )

@@ -21,11 +21,6 @@ from tests.support.factories import create_user
 
 
 @pytest.fixture
-async def user(session):
-    return await create_user_with_password(session)
-
-
-@pytest.fixture
 async def invited_user(session, officer_client):
     user = await create_user(session)
     await post_action(officer_client, user, "resend-invitation")

@@ -1,6 +1,7 @@
 import pytest
 
 from landfall.services import arrivals
+from tests.support.clock import format_from_now
 from tests.support.factories import generate_code
 from tests.support.logbook import build_effort_day
 from tests.support.notices import (
@@ -10,9 +11,8 @@ from tests.support.notices import (
     build_lines,
     build_prior_notice,
     build_weight_notice,
-    format_from_now,
-    lodge,
     lodge_notice,
+    lodge_submission,
     start_operation,
 )
 
@@ -87,7 +87,7 @@ async def test_amendment_moves_the_arrival(
 ):
     new_place = generate_code("Wharf ")
     amendment = build_amending_notice(await start_trip(hours_to_landing=2), new_place)
-    await lodge(fisher_client, "/amending-notices", amendment)
+    await lodge_submission(fisher_client, "/amending-notices", amendment)
 
     [arrival] = await list_arrivals(officer_client, new_place)
 
@@ -114,7 +114,7 @@ async def test_on_board_without_a_notice_comes_from_the_current_log(
     trip = await start_trip(hours_to_landing=2)
     for weight_kg in (900, 90):
         day = build_effort_day(trip, catch=build_lines({CORAL_TROUT: weight_kg}))
-        await lodge(fisher_client, "/effort-days", day)
+        await lodge_submission(fisher_client, "/effort-days", day)
 
     [arrival] = await list_arrivals(officer_client, landing_place)
 
@@ -128,7 +128,7 @@ async def test_on_board_ignores_a_superseded_day_with_a_later_submission_time(
     current_day = build_effort_day(trip, catch=build_lines({CORAL_TROUT: 90}))
     superseded_day = build_effort_day(trip, catch=build_lines({CORAL_TROUT: 900}))
     for day in (superseded_day, current_day):
-        await lodge(fisher_client, "/effort-days", day)
+        await lodge_submission(fisher_client, "/effort-days", day)
 
     [arrival] = await list_arrivals(officer_client, landing_place)
 

@@ -2,14 +2,14 @@ from datetime import datetime
 
 from landfall.domain.time import get_now
 from landfall.models.submissions import Submission
+from tests.support.clock import format_time_ago
 from tests.support.factories import save_records
 from tests.support.tracker import (
     build_manual_report,
     build_ping,
-    format_time_ago,
     get_tracker,
     post_pings,
-    start_trip,
+    start_departed_operation,
 )
 
 
@@ -97,7 +97,7 @@ async def test_report_received_after_pings_resumed_is_not_flagged(fisher, fisher
 
 
 async def test_report_belongs_to_the_trip_at_its_time(session, fisher, fisher_client):
-    operation_id = await start_trip(fisher_client, fisher)
+    operation_id = await start_departed_operation(fisher_client, fisher)
 
     receipt = (await post_report(fisher_client, fisher.vessel)).json()
 
