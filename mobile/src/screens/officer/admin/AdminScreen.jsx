@@ -7,8 +7,9 @@ import { ListRow, RowCard } from '../../../components/ListRow';
 import { Screen } from '../../../components/Screen';
 import { SectionTitle } from '../../../components/SectionTitle';
 import { useLicenceCounts } from '../../../hooks/useAdminReads';
+import { LivePill } from '../shared/LivePill';
+import { StaleDataBanner } from '../shared/StaleDataBanner';
 import { Columns } from './Columns';
-import { StaleDataBanner } from './StaleDataBanner';
 
 const REGISTER_LINKS = [
   { routeName: 'People', icon: 'people-outline' },
@@ -69,7 +70,13 @@ export function AdminScreen({ navigation }) {
   const query = useLicenceCounts();
   const hasNoLicences = query.data && Object.values(query.data).every((count) => count === 0);
   return (
-    <Screen title={t('navigation.Admin')} leading="menu" isWide onRefresh={query.refetch}>
+    <Screen
+      title={t('navigation.Admin')}
+      leading="menu"
+      trailing={<LivePill />}
+      isWide
+      onRefresh={query.refetch}
+    >
       <StaleDataBanner query={query} />
       {query.isLoadingError && (
         <Banner tone="danger" text={t('admin.counts.notLoaded')} onPress={() => query.refetch()} />

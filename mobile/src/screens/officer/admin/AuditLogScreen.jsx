@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
-import { EmptyState } from '../../../components/EmptyState';
 import { Icon } from '../../../components/Icon';
 import { IconTile } from '../../../components/IconTile';
 import { ItemList } from '../../../components/ItemList';
@@ -13,7 +12,8 @@ import { listAuditSentences } from '../../../domain/admin/auditSentences';
 import { useAuditLog } from '../../../hooks/useAdminReads';
 import { useTimeText } from '../../../hooks/useTimeText';
 import { useTheme } from '../../../theme';
-import { StaleDataBanner } from './StaleDataBanner';
+import { EmptyList } from '../shared/EmptyList';
+import { StaleDataBanner } from '../shared/StaleDataBanner';
 
 /** By the first word of the action. The remaining actions concern accounts. */
 const SUBJECT_ICONS = {
@@ -50,11 +50,11 @@ function AuditEntryRow({ entry, onPress }) {
         />
       )}
       <View style={styles.text}>
-        <AppText>{sentences.join(' ')}</AppText>
+        <AppText variant="secondary">{sentences.join(' ')}</AppText>
         {entry.reason && (
           <AppText variant="note">{t('admin.reasonGiven', { reason: entry.reason })}</AppText>
         )}
-        <AppText variant="secondary" color="textMuted">
+        <AppText variant="caption" color="textMuted">
           {formatFullTime(entry.at)}
         </AppText>
       </View>
@@ -69,7 +69,6 @@ export function AuditLogScreen({ navigation, route }) {
   const { licenceId, number } = route.params ?? {};
   const [search, setSearch] = useState('');
   const { query, items } = useAuditLog(search, licenceId);
-  const emptyKey = search ? 'noMatches' : 'empty';
 
   function renderEntry(entry) {
     const openLicence = () => navigation.push('LicenceDetail', { licenceId: entry.licenceId });
@@ -94,11 +93,7 @@ export function AuditLogScreen({ navigation, route }) {
         }
         renderItem={renderEntry}
         empty={
-          <EmptyState
-            icon="reader-outline"
-            title={t(`admin.auditLog.${emptyKey}.title`)}
-            hint={t(`admin.auditLog.${emptyKey}.hint`)}
-          />
+          <EmptyList icon="reader-outline" textKey="admin.auditLog" isFiltered={search !== ''} />
         }
       />
     </ScreenFrame>

@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../../theme';
 
-/** Two groups of cards: side by side on a tablet, and one after the other on a phone. */
-export function Columns({ start, end, gap = 12 }) {
+/** Two groups of cards: side by side on a tablet unless `isStacked`, and stacked on a phone. */
+export function Columns({ start, end, gap = 12, isStacked = false }) {
   const { isTablet, isLargeText } = useTheme();
-  const isSideBySide = isTablet && !isLargeText;
+  const isSideBySide = isTablet && !isLargeText && !isStacked;
   const columnStyle = [{ gap }, isSideBySide && styles.half];
   return (
     <View style={[{ gap }, isSideBySide && styles.row]}>

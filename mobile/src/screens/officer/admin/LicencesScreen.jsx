@@ -1,70 +1,85 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../components/Button';
-import { Chip, ChipRow } from '../../../components/Chip';
-import { EmptyState } from '../../../components/EmptyState';
 import { ItemList } from '../../../components/ItemList';
-import { ScreenFrame } from '../../../components/Screen';
 import { SearchBox } from '../../../components/SearchBox';
-import { useLicenceSearch } from '../../../hooks/useAdminReads';
+import { useLicence, useLicenceSearch } from '../../../hooks/useAdminReads';
+import { ChipGroup } from '../shared/ChipGroup';
+import { EmptyList } from '../shared/EmptyList';
+import { RegisterFrame } from '../shared/RegisterFrame';
+import { DetailPane, SplitView, SplitViewRow, useSplitView } from '../shared/SplitView';
+import { StaleDataBanner } from '../shared/StaleDataBanner';
+import { LicenceDetails } from './licence/LicenceDetails';
 import { LicenceRow } from './LicenceRow';
-import { StaleDataBanner } from './StaleDataBanner';
 
 const STATUS_FILTERS = [undefined, 'active', 'expiring', 'suspended', 'expired'];
+
+function LicencePane({ licenceId }) {
+  const query = useLicence(licenceId);
+  return (
+    <DetailPane query={query}>
+      {(licence) => <LicenceDetails licence={licence} isStacked />}
+    </DetailPane>
+  );
+}
 
 export function LicencesScreen({ navigation, route }) {
   const { t } = useTranslation();
   const [search, setSearch] = useState('');
   const [status, setStatus] = useState(route.params?.status);
   const { query, items } = useLicenceSearch(search, { status });
-  const emptyKey = search || status ? 'noMatches' : 'empty';
+  const { openId, openItem } = useSplitView((licenceId) =>
+    navigation.navigate('LicenceDetail', { licenceId }),
+  );
 
   const header = (
     <>
       <SearchBox label={t('admin.licences.search')} value={search} onChangeText={setSearch} />
-      <ChipRow role="radiogroup" aria-label={t('admin.licences.status')}>
-        {STATUS_FILTERS.map((filter) => (
-          <Chip
-            key={filter ?? 'all'}
-            label={t(`admin.statuses.${filter ?? 'all'}`)}
-            isSelected={filter === status}
-            onPress={() => setStatus(filter)}
-          />
-        ))}
-      </ChipRow>
+      <ChipGroup
+        label={t('admin.licences.status')}
+        values={STATUS_FILTERS}
+        getLabel={(filter) => t(`admin.statuses.${filter ?? 'all'}`)}
+        selectedValue={status}
+        onSelect={setStatus}
+      />
       <StaleDataBanner query={query} />
     </>
   );
 
   return (
-    <ScreenFrame
+    <RegisterFrame
       title={t('admin.links.Licences.title')}
-      footer={
-        <Button
-          icon="add"
-          label={t('admin.issue.title')}
-          onPress={() => navigation.navigate('IssueLicence')}
-        />
-      }
+      addButtonProps={{
+        icon: 'add',
+        label: t('admin.issue.title'),
+        onPress: () => navigation.navigate('IssueLicence'),
+      }}
     >
-      <ItemList
-        query={query}
-        items={items}
-        header={header}
-        renderItem={(licence) => (
-          <LicenceRow
-            licence={licence}
-            onPress={() => navigation.navigate('LicenceDetail', { licenceId: licence.id })}
-          />
-        )}
-        empty={
-          <EmptyState
-            icon="ribbon-outline"
-            title={t(`admin.licences.${emptyKey}.title`)}
-            hint={t(`admin.licences.${emptyKey}.hint`)}
-          />
-        }
-      />
-    </ScreenFrame>
+      <SplitView
+        detail={openId && <LicencePane key={openId} licenceId={openId} />}
+        placeholder={{
+          icon: 'ribbon-outline',
+          title: t('admin.licences.pane.title'),
+          hint: t('admin.licences.pane.hint'),
+        }}
+      >
+        <ItemList
+          query={query}
+          items={items}
+          header={header}
+          renderItem={(licence) => (
+            <SplitViewRow isOpen={licence.id === openId}>
+              <LicenceRow licence={licence} onPress={() => openItem(licence.id)} />
+            </SplitViewRow>
+          )}
+          empty={
+            <EmptyList
+              icon="ribbon-outline"
+              textKey="admin.licences"
+              isFiltered={Boolean(search || status)}
+            />
+          }
+        />
+      </SplitView>
+    </RegisterFrame>
   );
 }

@@ -1,15 +1,15 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
-import { EmptyState } from '../../../components/EmptyState';
 import { ItemList } from '../../../components/ItemList';
 import { ListRow } from '../../../components/ListRow';
 import { ScreenFrame } from '../../../components/Screen';
 import { SearchBox } from '../../../components/SearchBox';
 import { StatusPill } from '../../../components/StatusPill';
 import { useReceiverSearch } from '../../../hooks/useAdminReads';
+import { EmptyList } from '../shared/EmptyList';
+import { StaleDataBanner } from '../shared/StaleDataBanner';
 import { ReceiverSheet } from './forms/ReceiverSheet';
-import { StaleDataBanner } from './StaleDataBanner';
 
 function ReceiverRow({ receiver, onPress }) {
   const { t } = useTranslation();
@@ -33,7 +33,6 @@ export function ReceiversScreen() {
   const [search, setSearch] = useState('');
   const [sheetProps, setSheetProps] = useState(null);
   const { query, items } = useReceiverSearch(search);
-  const emptyKey = search ? 'noMatches' : 'empty';
   return (
     <ScreenFrame
       title={t('admin.links.Receivers.title')}
@@ -59,10 +58,10 @@ export function ReceiversScreen() {
           <ReceiverRow receiver={receiver} onPress={() => setSheetProps({ receiver })} />
         )}
         empty={
-          <EmptyState
+          <EmptyList
             icon="storefront-outline"
-            title={t(`admin.receivers.${emptyKey}.title`)}
-            hint={t(`admin.receivers.${emptyKey}.hint`)}
+            textKey="admin.receivers"
+            isFiltered={search !== ''}
           />
         }
       />

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { ItemList } from '../../../components/ItemList';
@@ -44,9 +43,10 @@ export function ArrivalsScreen({ navigation }) {
               )}
               <StaleDataBanner query={query} />
               {query.data && (
-                <Banner
+                <Button
+                  variant="link"
                   icon="radio-outline"
-                  text={t('arrivals.unlisted')}
+                  label={t('arrivals.unlisted')}
                   onPress={() => navigation.navigate('Trackers')}
                 />
               )}

@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { EmptyState } from '../../../components/EmptyState';
 import { Icon } from '../../../components/Icon';
 import { ItemList } from '../../../components/ItemList';
 import { SearchBox } from '../../../components/SearchBox';
@@ -9,6 +8,7 @@ import { Touchable } from '../../../components/Touchable';
 import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
 import { usePeople } from '../../../hooks/usePeople';
 import { ChipGroup } from '../shared/ChipGroup';
+import { EmptyList } from '../shared/EmptyList';
 import { SplitViewRow } from '../shared/SplitView';
 import { StaleDataBanner } from '../shared/StaleDataBanner';
 import { PersonSummary } from './PersonSummary';
@@ -21,7 +21,6 @@ export function PeopleList({ openId, onOpen }) {
   const [role, setRole] = useState();
   const search = useDebouncedValue(searchText);
   const { query, items } = usePeople({ search, role });
-  const emptyKey = search ? 'people.noMatches' : 'people.noFishers';
 
   return (
     <ItemList
@@ -40,13 +39,7 @@ export function PeopleList({ openId, onOpen }) {
           <StaleDataBanner query={query} />
         </>
       }
-      empty={
-        <EmptyState
-          icon="people-outline"
-          title={t(`${emptyKey}.title`)}
-          hint={t(`${emptyKey}.hint`)}
-        />
-      }
+      empty={<EmptyList icon="people-outline" textKey="people" isFiltered={search !== ''} />}
       renderItem={(person) => (
         <SplitViewRow isOpen={person.id === openId}>
           <Touchable onPress={() => onOpen(person.id)} style={styles.row}>

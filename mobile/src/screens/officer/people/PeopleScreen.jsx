@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../components/Button';
-import { ScreenFrame } from '../../../components/Screen';
 import { usePerson } from '../../../hooks/usePeople';
+import { RegisterFrame } from '../shared/RegisterFrame';
 import { DetailPane, SplitView, useSplitView } from '../shared/SplitView';
 import { PeopleList } from './PeopleList';
 import { PersonDetails } from './PersonDetails';
@@ -15,15 +14,13 @@ export function PeopleScreen({ navigation }) {
   const { t } = useTranslation();
   const { openId, openItem } = useSplitView((userId) => navigation.navigate('Person', { userId }));
   return (
-    <ScreenFrame
+    <RegisterFrame
       title={t('people.title')}
-      footer={
-        <Button
-          icon="person-add-outline"
-          label={t('people.add.title')}
-          onPress={() => navigation.navigate('AddPerson')}
-        />
-      }
+      addButtonProps={{
+        icon: 'person-add-outline',
+        label: t('people.add.title'),
+        onPress: () => navigation.navigate('AddPerson'),
+      }}
     >
       <SplitView
         detail={openId && <PersonPane key={openId} userId={openId} />}
@@ -35,6 +32,6 @@ export function PeopleScreen({ navigation }) {
       >
         <PeopleList openId={openId} onOpen={openItem} />
       </SplitView>
-    </ScreenFrame>
+    </RegisterFrame>
   );
 }

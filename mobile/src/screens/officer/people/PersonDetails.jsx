@@ -39,7 +39,7 @@ function PersonLicences({ person }) {
           subtitle={t(`people.licences.${licence.type}`, {
             expiry: formatExpiry(licence.expiry),
           })}
-          onPress={() => navigation.navigate('LicenceDetail', { licenceId: licence.id })}
+          onPress={() => navigation.push('LicenceDetail', { licenceId: licence.id })}
           status={<LicenceStatusPill licence={licence} />}
         />
       ))}

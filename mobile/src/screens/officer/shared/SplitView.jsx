@@ -1,6 +1,7 @@
 /** A list with, on a tablet, the open item in a pane beside it. */
 import { useState } from 'react';
 import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { EmptyState } from '../../../components/EmptyState';
 import { QueryBoundary } from '../../../components/QueryBoundary';
 import { createThemedStyles, useTheme } from '../../../theme';
@@ -36,12 +37,13 @@ export function SplitView({ detail, placeholder, children }) {
 /** The `detail` of a SplitView. Calls `children` with the data of `query`. */
 export function DetailPane({ query, footer, children }) {
   const styles = useStyles();
+  const insets = useSafeAreaInsets();
   return (
     <>
       <ScrollView
         tabIndex={0}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.content}
+        contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + 16 }]}
       >
         {query.isRefetchError && <StaleDataBanner query={query} />}
         <QueryBoundary query={query}>{children}</QueryBoundary>

@@ -2,13 +2,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../components/Banner';
 import { CountTile, CountTileRow } from '../../../components/CountTile';
-import { EmptyState } from '../../../components/EmptyState';
 import { ItemList } from '../../../components/ItemList';
 import { ScreenFrame } from '../../../components/Screen';
 import { SearchBox } from '../../../components/SearchBox';
 import { BOARD_FILTERS, filterBoardItems } from '../../../domain/trackerBoard';
 import { useTimeText } from '../../../hooks/useTimeText';
 import { useTrackerBoard } from '../../../hooks/useTracker';
+import { EmptyList } from '../shared/EmptyList';
 import { LivePill } from '../shared/LivePill';
 import { SplitView, SplitViewRow, useSplitView } from '../shared/SplitView';
 import { StaleDataBanner } from '../shared/StaleDataBanner';
@@ -43,7 +43,6 @@ export function TrackersScreen() {
   const items = query.data?.items ?? [];
   const paneItem = items.find((item) => item.vessel.id === openId);
   const sheetItem = items.find((item) => item.vessel.id === sheetVesselId);
-  const emptyKey = items.length === 0 ? 'tracker.board.empty' : 'tracker.board.noMatches';
 
   const header = query.data && (
     <>
@@ -94,11 +93,7 @@ export function TrackersScreen() {
             </SplitViewRow>
           )}
           empty={
-            <EmptyState
-              icon="boat-outline"
-              title={t(`${emptyKey}.title`)}
-              hint={t(`${emptyKey}.hint`)}
-            />
+            <EmptyList icon="boat-outline" textKey="tracker.board" isFiltered={items.length > 0} />
           }
         />
       </SplitView>

@@ -21,7 +21,10 @@ export function RenewalSheet({ licence, onClose }) {
       save={useLicenceAction(licence.id, 'renew')}
       onClose={onClose}
     >
-      <ExpiryField hint={t('admin.renew.hint', { expiry: formatExpiry(licence.expiry) })} />
+      <ExpiryField
+        currentExpiry={licence.expiry}
+        hint={t('admin.renew.hint', { expiry: formatExpiry(licence.expiry) })}
+      />
     </ChangeSheet>
   );
 }

@@ -24,10 +24,12 @@ export function WeightField(props) {
   return <TextField isNumeric unit={t('fields.kg')} {...props} />;
 }
 
-export function ExpiryField({ hint }) {
+/** Its quick choices follow `currentExpiry`, so that none of them shortens a licence. */
+export function ExpiryField({ hint, currentExpiry = '' }) {
   const { t } = useTranslation();
   const today = toBrisbaneDate(useRuntime().clock.getNowMs());
-  const quickChoices = listFinancialYearEnds(today).map((date) => ({
+  const startDate = currentExpiry > today ? currentExpiry : today;
+  const quickChoices = listFinancialYearEnds(startDate).map((date) => ({
     label: formatExpiry(date),
     getValue: () => date,
   }));

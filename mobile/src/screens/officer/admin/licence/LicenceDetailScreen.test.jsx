@@ -5,7 +5,7 @@ import {
   PRIMARY_LICENCE,
   renderLicence,
 } from '../../../../../test/adminBuilders';
-import { buildPage, buildQuotaUnit } from '../../../../../test/builders';
+import { buildPage, buildQuotaUnit, FISHER } from '../../../../../test/builders';
 import { press, typeText } from '../../../../../test/renderApp';
 import { buildRefusal, dropConnection } from '../../../../../test/stubServer';
 
@@ -50,6 +50,14 @@ describe('status', () => {
     expect(await screen.findByRole('button', { name: 'Reinstate' })).toBeOnTheScreen();
   });
 
+  test('the quick choices of a renewal are after the current expiry', async () => {
+    await renderLicence(buildLicenceDetail({ expiry: '2090-10-18' }));
+
+    await press('Renew');
+
+    expect(screen.getByRole('button', { name: '30 Jun 2091' })).toBeOnTheScreen();
+  });
+
   test('a renewal adds a year by default', async () => {
     const licence = buildLicenceDetail({ expiry: '2090-06-30' });
     const listBodies = await renderAccepting(`POST ${PATH}/renew`, licence);
@@ -59,6 +67,17 @@ describe('status', () => {
 
     expect(listBodies()).toEqual([{ expiry: '2091-06-30' }]);
   });
+});
+
+test('a licence leads to the account of its holder', async () => {
+  const holder = { ...FISHER, status: 'active', licences: [], sessions: [] };
+  await renderLicence(buildLicenceDetail({ holderUserId: holder.id }), {
+    [`GET /officer/users/${holder.id}`]: holder,
+  });
+
+  await press(/Holder’s account/);
+
+  expect(await screen.findByText(holder.email)).toBeOnTheScreen();
 });
 
 describe('set-up', () => {
