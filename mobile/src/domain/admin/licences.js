@@ -1,5 +1,6 @@
 import { UTCDate } from '@date-fns/utc';
-import { addYears, format } from 'date-fns';
+import { addYears } from 'date-fns/addYears';
+import { format } from 'date-fns/format';
 import { formatCalendarDate } from '../time';
 
 const FINANCIAL_YEAR_END = '06-30';
