@@ -47,6 +47,7 @@ module.exports = defineConfig({
     },
   },
   projects: [
+    { name: 'benchmarks', testDir: 'e2e/benchmarks', testMatch: '*.bench.js', timeout: 600_000 },
     { name: 'e2e', testDir: 'e2e', testIgnore: '**/screenshots/**' },
     buildScreenshotProject('screenshots', 1, [
       { name: 'light', colorScheme: 'light', viewport: PHONE_VIEWPORT },
