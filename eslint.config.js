@@ -5,6 +5,9 @@ const globals = require('globals');
 // A layer may import only from the layers after it.
 const APP_LAYERS = ['navigation', 'screens', 'components', 'hooks', 'stores', 'services', 'domain'];
 
+// Metro bundles all that a package's index exports.
+const WHOLE_PACKAGE_IMPORTS = ['date-fns', '@expo/vector-icons', '@expo-google-fonts/inter'];
+
 const layerZones = APP_LAYERS.slice(1).map((layer, index) => ({
   target: `./mobile/src/${layer}`,
   from: APP_LAYERS.slice(0, index + 1).map((outerLayer) => `./mobile/src/${outerLayer}`),
@@ -28,6 +31,7 @@ module.exports = defineConfig([
   {
     files: ['mobile/**'],
     rules: {
+      'no-restricted-imports': ['error', { paths: WHOLE_PACKAGE_IMPORTS }],
       'import/no-restricted-paths': [
         'error',
         { basePath: __dirname, zones: [...layerZones, { target: './mobile', from: './dev' }] },
@@ -36,7 +40,12 @@ module.exports = defineConfig([
   },
   {
     files: ['mobile/src/domain/**'],
-    rules: { 'no-restricted-imports': ['error', { patterns: ['react', 'react-*', 'expo*'] }] },
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        { paths: WHOLE_PACKAGE_IMPORTS, patterns: ['react', 'react-*', 'expo*'] },
+      ],
+    },
   },
   {
     files: ['**/*.test.{js,jsx}', 'mobile/test/**'],

@@ -4,7 +4,6 @@ import { MS_PER_MINUTE, toIsoString } from '../src/domain/time';
 
 export const CORAL_TROUT = '37311078';
 export const REDTHROAT_EMPEROR = '37351009';
-export const MUD_CRAB = '28911008';
 
 export const FISHER = {
   id: 'fisher-1',

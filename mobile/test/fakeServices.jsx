@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { TextInput } from 'react-native';
 
 /** AsyncStorage in memory. Set `isFull` to make writes fail. */
-export function createFakeStorage() {
+function createFakeStorage() {
   const entries = new Map();
   const storage = {
     entries,

@@ -7,7 +7,7 @@ import { formatNumber, parseDecimal, toNumber } from './numbers';
 
 const MAX_LINE_WEIGHT_KG = 100_000;
 export const MAX_NAME_LENGTH = 100;
-export const MAX_NOTE_LENGTH = 1000;
+const MAX_NOTE_LENGTH = 1000;
 
 function findNumberError(text, { max, decimalPlaces = 2, isZeroAllowed = false }) {
   const { value, error } = parseDecimal(text);

@@ -47,8 +47,8 @@ test('the history has each report of the vessel once, latest first', () => {
 });
 
 test.each([
-  ['10:00', ['10:50 am', '11:50 am']],
-  ['13:05', ['1:50 pm', '2:50 pm']],
+  ['10:00', ['10:50\u00A0am', '11:50\u00A0am']],
+  ['13:05', ['1:50\u00A0pm', '2:50\u00A0pm']],
 ])('at %s the next hourly reminders for a report due at 11:00 are %j', (nowTime, expected) => {
   const schedule = { dueAtMs: getTimeMs('11:00'), intervalMinutes: 60 };
 

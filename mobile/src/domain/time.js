@@ -1,5 +1,7 @@
 import { UTCDate } from '@date-fns/utc';
-import { addDays, differenceInCalendarDays, format } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { format } from 'date-fns/format';
 
 export const MS_PER_SECOND = 1000;
 export const MS_PER_MINUTE = 60 * MS_PER_SECOND;
@@ -26,9 +28,9 @@ export function formatInBrisbane(instant, pattern) {
   return format(new UTCDate(toMs(instant) + BRISBANE_OFFSET_MS), pattern);
 }
 
-/** Returns the time of day, as in `4:30 pm`. */
+/** Returns the time of day, as in `4:30 pm`, with a space that a line never breaks at. */
 export function formatClockTime(instant) {
-  return formatInBrisbane(instant, 'h:mm aaa');
+  return formatInBrisbane(instant, 'h:mm\u00A0aaa');
 }
 
 /** @returns {CalendarDate} */

@@ -12,7 +12,7 @@ test('the date changes at midnight in Brisbane', () => {
 });
 
 test('a Sydney summer time is shown an hour earlier', () => {
-  expect(formatClockTime('2027-01-11T17:30:00+11:00')).toBe('4:30 pm');
+  expect(formatClockTime('2027-01-11T17:30:00+11:00')).toBe('4:30\u00A0pm');
 });
 
 test('a day starts at 14:00 UTC on the day before', () => {

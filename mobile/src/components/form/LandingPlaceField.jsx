@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { listPlacesByDistance } from '../../domain/landingPlaces';
 import { listRecentLandingPlaces } from '../../domain/operations';
 import { useOperations } from '../../hooks/useOperations';
 import { useReference } from '../../hooks/useReference';
@@ -6,7 +7,10 @@ import { SelectField } from './SelectField';
 
 const MAX_RECENT_PLACE_COUNT = 5;
 
-/** A listed landing place or a typed one. `quickCount` recent ones are also offered as chips. */
+/**
+ * A listed landing place or a typed one. Up to `quickCount` are also offered as chips: recent ones,
+ * then those nearest to `currentPlace`, the place that the fisher is changing.
+ */
 export function LandingPlaceField({ quickCount = 0, currentPlace, ...fieldProps }) {
   const { t } = useTranslation();
   const { landingPlaces } = useReference();
@@ -15,6 +19,8 @@ export function LandingPlaceField({ quickCount = 0, currentPlace, ...fieldProps 
   const otherPlaces = landingPlaces
     .map((place) => place.name)
     .filter((name) => !recentPlaces.includes(name));
+  const nearbyPlaces = currentPlace ? listPlacesByDistance(landingPlaces, currentPlace) : [];
+  const likelyPlaces = [...new Set([...recentPlaces, ...nearbyPlaces])];
   const buildOptions = (names, section) =>
     names.map((name) => ({ value: name, label: name, section }));
 
@@ -25,7 +31,7 @@ export function LandingPlaceField({ quickCount = 0, currentPlace, ...fieldProps 
         ...buildOptions(recentPlaces, t('fields.recent')),
         ...buildOptions(otherPlaces, t('fields.allPlaces')),
       ]}
-      quickValues={recentPlaces.filter((name) => name !== currentPlace).slice(0, quickCount)}
+      quickValues={likelyPlaces.filter((name) => name !== currentPlace).slice(0, quickCount)}
       buildTypedOption={(text) => ({ value: text, label: text, section: t('fields.otherPlace') })}
       {...fieldProps}
     />

@@ -125,6 +125,12 @@ describe('amending notice', () => {
     expect(screen.getByText(/only change the landing place of an active trip/)).toBeOnTheScreen();
   });
 
+  test('offers the nearest places as chips', async () => {
+    await renderApp({ operations: [buildLoggedTrip()], route: ['AmendingNotice'] });
+
+    expect(screen.getByRole('radio', { name: 'Airlie Beach' })).toBeOnTheScreen();
+  });
+
   test('changes the current place before it is sent, also to a typed one', async () => {
     const app = await renderApp({ operations: [buildLoggedTrip()], route: ['AmendingNotice'] });
     await app.setIsConnected(false);

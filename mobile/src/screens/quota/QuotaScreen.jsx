@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Chip, ChipRow } from '../../components/Chip';
 import { EmptyState } from '../../components/EmptyState';
 import { ItemList } from '../../components/ItemList';
@@ -29,7 +30,7 @@ export function QuotaScreen({ navigation }) {
         query={query}
         items={unitsByPeriod[period]}
         header={
-          <SpacedRow>
+          <SpacedRow style={styles.header}>
             <ChipRow role="radiogroup">
               {periods.map((name) => (
                 <Chip
@@ -60,3 +61,5 @@ export function QuotaScreen({ navigation }) {
     </ScreenFrame>
   );
 }
+
+const styles = StyleSheet.create({ header: { rowGap: 12 } });

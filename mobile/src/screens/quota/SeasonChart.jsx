@@ -67,7 +67,7 @@ export function SeasonChart({ unit, entries, today }) {
       </View>
       <SpacedRow>
         {axisLabels.map((label) => (
-          <AppText key={label} variant="caption" color="textMuted">
+          <AppText key={label} variant="caption" maxScale={1.2} color="textMuted">
             {label}
           </AppText>
         ))}
