@@ -8,6 +8,7 @@ import { Banner } from '../Banner';
 import { Button } from '../Button';
 import { ButtonRow } from '../ButtonRow';
 import { EmptyState } from '../EmptyState';
+import { PhoneFisheriesButton } from '../PhoneFisheriesButton';
 import { Screen } from '../Screen';
 import { HEADER_MAX_TEXT_SCALE } from '../ScreenHeader';
 import { SpacedRow } from '../SpacedRow';
@@ -24,7 +25,9 @@ function ReadOnlyScreen({ title, cause }) {
         tone="neutral"
         title={t('form.readOnly')}
         hint={t(`auth.causes.${cause}`)}
-      />
+      >
+        <PhoneFisheriesButton />
+      </EmptyState>
     </Screen>
   );
 }
