@@ -44,7 +44,7 @@ function AmountInput({ controller: { field, fieldState }, label, ...inputProps }
 /** The receiver, weight and price of the line `name`. `lineNumber` counts within its species. */
 export function DisposalLineFields({ name, balance, lineNumber, onRemove }) {
   const { t } = useTranslation();
-  const { isLargeText } = useTheme();
+  const { isCompact, isLargeText } = useTheme();
   const { isUnregistered } = useReceivers();
   const { pickerProps } = useReceiverChoices();
   const receiverId = useWatch({ name: `${name}.receiverId` });
@@ -74,7 +74,7 @@ export function DisposalLineFields({ name, balance, lineNumber, onRemove }) {
           controller={price}
           label={t('disposal.price')}
           aria-label={t('disposal.priceOf', labelValues)}
-          placeholder={t('disposal.pricePlaceholder')}
+          placeholder={isCompact ? undefined : t('disposal.pricePlaceholder')}
           icon="logo-usd"
         />
       </View>

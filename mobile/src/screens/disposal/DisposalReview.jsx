@@ -10,11 +10,11 @@ import {
   listUnreportedQuotaSpecies,
 } from '../../domain/disposal';
 import { listMissingDates } from '../../domain/effortLog';
-import { formatKg } from '../../domain/numbers';
 import { formatCalendarDate } from '../../domain/time';
 import { useNow } from '../../hooks/useNow';
 import { useReceivers } from '../../hooks/useReceivers';
 import { useReference } from '../../hooks/useReference';
+import { useWeightListFormatter } from '../../hooks/useWeightListFormatter';
 
 /** The record as it will be sent, under whatever cannot be put right once the trip is closed. */
 export function DisposalReview({ operation, record }) {
@@ -22,19 +22,18 @@ export function DisposalReview({ operation, record }) {
   const navigation = useNavigation();
   const reference = useReference();
   const { getReceiverNames, isUnregistered } = useReceivers();
+  const formatWeightList = useWeightListFormatter();
   const { lines } = record.content;
   const operationId = operation.id;
 
-  const unassignedTexts = listSpeciesBalances(getLandedWeights(operation), lines)
+  const unassignedLines = listSpeciesBalances(getLandedWeights(operation), lines)
     .filter(({ remainingKg }) => remainingKg > 0)
-    .map(
-      ({ species, remainingKg }) => `${reference.getSpeciesName(species)} ${formatKg(remainingKg)}`,
-    );
+    .map(({ species, remainingKg }) => ({ species, weightKg: remainingKg }));
   const missingDates = listMissingDates(operation, useNow());
   const unreportedSpecies = listUnreportedQuotaSpecies(operation, reference);
 
   const warnings = [
-    { key: 'unassigned', items: unassignedTexts },
+    { key: 'unassigned', items: unassignedLines, text: formatWeightList(unassignedLines) },
     {
       key: 'missingDays',
       items: missingDates.map((date) => formatCalendarDate(date)),
@@ -51,12 +50,12 @@ export function DisposalReview({ operation, record }) {
   return (
     <>
       <TripCaption operation={operation} />
-      {warnings.map(({ key, items, onPress }) => (
+      {warnings.map(({ key, items, text = items.join(', '), onPress }) => (
         <Banner
           key={key}
           tone="warning"
           title={t(`disposal.warnings.${key}`, { count: items.length })}
-          text={items.join(', ')}
+          text={text}
           onPress={onPress}
         />
       ))}

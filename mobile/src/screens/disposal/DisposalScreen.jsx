@@ -14,6 +14,7 @@ import { useAuthorities } from '../../hooks/useAuthorities';
 import { useOperations } from '../../hooks/useOperations';
 import { useSubmissionForm } from '../../hooks/useSubmissionForm';
 import { NextActionButton } from '../trips/NextActionButton';
+import { CorrectWeightButton } from './CorrectWeightButton';
 import { DisposalFields } from './DisposalFields';
 import { DisposalReview } from './DisposalReview';
 import { RetainedOnlyNote } from './RetainedOnlyNote';
@@ -38,6 +39,7 @@ function DisposalForm({ title, operation }) {
       <TripCaption operation={operation} />
       <DisposalFields landedWeights={landedWeights} />
       <RetainedOnlyNote operation={operation} />
+      <CorrectWeightButton operation={operation} />
     </SubmissionFormScreen>
   );
 }

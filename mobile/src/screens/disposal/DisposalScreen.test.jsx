@@ -109,6 +109,14 @@ test('a species that was only retained is said to need no receiver', async () =>
   expect(await screen.findByText(/Redthroat emperor 12.5 kg.*needs no receiver/)).toBeOnTheScreen();
 });
 
+test('a mistyped weight notice can be corrected from the form', async () => {
+  await renderForm();
+
+  await press(/Landed weight wrong/);
+
+  expect(await screen.findByRole('heading', { name: 'Correct weight notice' })).toBeOnTheScreen();
+});
+
 test('a line needs a receiver', async () => {
   await renderForm();
 
