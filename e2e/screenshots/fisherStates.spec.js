@@ -14,7 +14,8 @@ function goBack(page) {
 
 /** Holds every request to `url`. Returns a function that drops them, and all later ones. */
 async function holdRequests(page, url) {
-  const { promise: dropSignal, resolve: dropRequests } = Promise.withResolvers();
+  let dropRequests;
+  const dropSignal = new Promise((resolve) => (dropRequests = resolve));
   await page.route(url, (route) => dropSignal.then(() => route.abort()));
   return dropRequests;
 }

@@ -59,16 +59,6 @@ export function listOptionsWithUnsure(speciesList) {
   ]);
 }
 
-/** Returns the first feature of `species` that no other species of `speciesList` has. */
-export function getDistinctiveFeature(species, speciesList) {
-  const otherFeatures = speciesList
-    .filter(({ caabCode }) => caabCode !== species.caabCode)
-    .flatMap(({ features }) => features);
-  return (
-    species.features.find((feature) => !otherFeatures.includes(feature)) ?? species.features[0]
-  );
-}
-
 /** Returns the hotline and emergency numbers that `text` names. */
 export function listPhoneNumbers(text) {
   return [...new Set(text.match(PHONE_NUMBER_PATTERN))];

@@ -4,7 +4,7 @@ import { useServices } from './useRuntime';
 
 /**
  * The permission of the device service `serviceName`, read again on each return to the app.
- * `state` is undefined until it is known. `request` opens the phone's settings if it must.
+ * `state` is undefined until it is known. `requestPermission` opens the phone's settings if it must.
  */
 export function usePermission(serviceName) {
   const services = useServices();
@@ -17,9 +17,9 @@ export function usePermission(serviceName) {
     refetchOnWindowFocus: 'always',
   });
 
-  function request() {
+  function requestPermission() {
     const answer = state === 'blocked' ? Linking.openSettings() : service.requestPermission();
     return answer.then(() => refetch(), services.crashReporter.reportError);
   }
-  return { state, request };
+  return { state, requestPermission };
 }

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { formatPosition } from '../../domain/position';
+import { capitalize } from '../../domain/text';
 import { getLastKnownState, isSyncStale, listStripSlots } from '../../domain/tracker';
 import { useTimeText } from '../../hooks/useTimeText';
 import { useTheme } from '../../theme';
@@ -63,7 +64,10 @@ export function TrackerSummary({ trackerId, status, tracker, reports, nowMs }) {
             </>
           )}
           {tracker && (
-            <KeyValueRow label={t('tracker.synced')} value={formatAge(tracker.checkedAt)} />
+            <KeyValueRow
+              label={t('tracker.synced')}
+              value={capitalize(formatAge(tracker.checkedAt))}
+            />
           )}
         </>
       )}

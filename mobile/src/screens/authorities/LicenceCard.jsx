@@ -24,7 +24,7 @@ export function LicenceCard({ licence }) {
         <AppText variant="note" color="onHeroMuted" role="heading">
           {t(`authorities.types.${licence.type}`)}
         </AppText>
-        <SpacedRow>
+        <SpacedRow style={styles.numberRow}>
           <AppText variant="headline" color="onHero" selectable style={styles.number}>
             {licence.number}
           </AppText>
@@ -60,5 +60,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderTopRightRadius: RADIUS,
     backgroundColor: colors.hero,
   },
+  numberRow: { rowGap: 4 },
   number: { flexShrink: 1 },
 }));

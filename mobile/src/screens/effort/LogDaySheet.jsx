@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { KeyValueRow } from '../../components/KeyValueRow';
@@ -16,9 +17,9 @@ export function LogDaySheet({ submission, onRevise, onClose }) {
   const { formatDay } = useTimeText();
   const { sections } = useSubmissionDescriber()(submission);
   const hasFailed = submission.state === 'failed';
-  const resend = () => navigation.navigate(...getResendRoute(submission));
+  const openResendForm = () => navigation.navigate(...getResendRoute(submission));
   const openDetail = () => navigation.navigate('SubmissionDetail', { submissionId: submission.id });
-  const closeBefore = (action) => () => {
+  const buildClosingHandler = (action) => () => {
     onClose();
     action();
   };
@@ -26,18 +27,24 @@ export function LogDaySheet({ submission, onRevise, onClose }) {
   return (
     <Sheet title={formatDay(submission.content.date)} onClose={onClose}>
       {hasFailed && <Banner tone="danger" title={t('form.refused')} text={submission.error} />}
-      {sections.flat().map(([label, value], index) => (
-        <KeyValueRow key={index} label={label} value={value} />
-      ))}
-      {hasFailed && <Button label={t('outbox.fix')} onPress={closeBefore(resend)} />}
+      <View style={styles.details}>
+        {sections.flat().map(([label, value], index) => (
+          <KeyValueRow key={index} label={label} value={value} />
+        ))}
+      </View>
+      {hasFailed && (
+        <Button label={t('outbox.fix')} onPress={buildClosingHandler(openResendForm)} />
+      )}
       {!hasFailed && onRevise && (
-        <Button label={t('effort.revise')} onPress={closeBefore(onRevise)} />
+        <Button label={t('effort.revise')} onPress={buildClosingHandler(onRevise)} />
       )}
       <Button
         variant="outline"
         label={t(isReceived(submission) ? 'effort.viewReceipt' : 'effort.viewDelivery')}
-        onPress={closeBefore(openDetail)}
+        onPress={buildClosingHandler(openDetail)}
       />
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({ details: { gap: 12, marginBottom: 8 } });

@@ -14,7 +14,7 @@ const STATE_APPEARANCES = {
 /** `serviceName` is `location` or `notifications`. */
 export function PermissionRow({ serviceName, icon }) {
   const { t } = useTranslation();
-  const { state, request } = usePermission(serviceName);
+  const { state, requestPermission } = usePermission(serviceName);
   const title = t(`settings.permissions.${serviceName}.title`);
   const actionLabel = t(`settings.permissions.${state === 'blocked' ? 'openSettings' : 'allow'}`);
   return (
@@ -26,7 +26,11 @@ export function PermissionRow({ serviceName, icon }) {
         />
       )}
       {state && state !== 'granted' && (
-        <Chip label={actionLabel} aria-label={`${actionLabel}: ${title}`} onPress={request} />
+        <Chip
+          label={actionLabel}
+          aria-label={`${actionLabel}: ${title}`}
+          onPress={requestPermission}
+        />
       )}
     </ListRow>
   );

@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Divider } from '../../components/Divider';
 import { ListRow } from '../../components/ListRow';
 import { Sheet } from '../../components/Sheet';
-import { getDistinctiveFeature, listOptionsWithUnsure } from '../../domain/tepSpecies';
-import { useReference } from '../../hooks/useReference';
+import { listOptionsWithUnsure } from '../../domain/tepSpecies';
 import { NoMatchingSpecies, SpeciesFilterBar } from './SpeciesFilterBar';
 import { SpeciesRow } from './SpeciesRow';
 import { useGroupName, useSpeciesFilter } from './useSpeciesFilter';
@@ -12,19 +11,13 @@ import { useGroupName, useSpeciesFilter } from './useSpeciesFilter';
 /** Calls `onSelect` with a species of the guide, or with only `{ group }` for "not sure". */
 export function AnimalPickerSheet({ onSelect, onClose }) {
   const { t } = useTranslation();
-  const { tepSpecies } = useReference();
   const filter = useSpeciesFilter();
   const getGroupName = useGroupName();
 
   function renderOption({ item }) {
     const selectItem = () => onSelect(item);
     return item.caabCode ? (
-      <SpeciesRow
-        species={item}
-        subtitle={getDistinctiveFeature(item, tepSpecies)}
-        icon={null}
-        onPress={selectItem}
-      />
+      <SpeciesRow species={item} subtitle={item.features[0]} onPress={selectItem} />
     ) : (
       <ListRow
         icon="help-outline"

@@ -4,6 +4,8 @@ import { Card } from '../../components/Card';
 import { PhoneButton } from '../../components/PhoneButton';
 import { listPhoneNumbers } from '../../domain/tepSpecies';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 export function HandlingCard({ species }) {
   const { t } = useTranslation();
   return (
@@ -16,7 +18,7 @@ export function HandlingCard({ species }) {
         <PhoneButton
           key={phoneNumber}
           phoneNumber={phoneNumber}
-          label={t('tep.species.call', { phoneNumber })}
+          label={t('tep.species.call', { phoneNumber: phoneNumber.replace(/ /g, NO_BREAK_SPACE) })}
           fallbackText={t('tep.species.callFailed', { phoneNumber })}
         />
       ))}

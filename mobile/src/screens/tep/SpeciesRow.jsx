@@ -6,7 +6,7 @@ import { useTheme } from '../../theme';
 import { SpeciesPicture } from './SpeciesPicture';
 
 /** A button with a species' thumbnail, its name and a subtitle. `children` go under the text. */
-export function SpeciesRow({ species, subtitle, icon = 'chevron-forward', children, ...props }) {
+export function SpeciesRow({ species, subtitle, children, ...props }) {
   const { isCompact } = useTheme();
   return (
     <Touchable style={styles.row} {...props}>
@@ -20,7 +20,7 @@ export function SpeciesRow({ species, subtitle, icon = 'chevron-forward', childr
         )}
         {children}
       </View>
-      {icon && <Icon name={icon} />}
+      <Icon name="chevron-forward" />
     </Touchable>
   );
 }

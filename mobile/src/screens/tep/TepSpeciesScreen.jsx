@@ -8,7 +8,6 @@ import { RowCard } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { SectionTitle } from '../../components/SectionTitle';
 import { SpacedRow } from '../../components/SpacedRow';
-import { getDistinctiveFeature } from '../../domain/tepSpecies';
 import { useReference } from '../../hooks/useReference';
 import { FeatureList } from './FeatureList';
 import { HandlingCard } from './HandlingCard';
@@ -87,7 +86,7 @@ export function TepSpeciesScreen({ navigation, route }) {
               <SpeciesRow
                 key={relative.caabCode}
                 species={relative}
-                subtitle={getDistinctiveFeature(relative, tepSpecies)}
+                subtitle={relative.features[0]}
                 onPress={() => navigation.replace('TepSpecies', { speciesId: relative.caabCode })}
               />
             ))}

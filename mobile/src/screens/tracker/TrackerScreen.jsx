@@ -95,6 +95,7 @@ function VesselTracker({ vessel, vessels }) {
     <Screen title={t('tracker.title')} footer={footer} onRefresh={query.refetch}>
       <VesselChips vessels={vessels} selectedId={vessel.id} />
       {isLargeText && restrictionText}
+      {schedule && <DueBanner schedule={schedule} lastReport={lastReport} nowMs={nowMs} />}
       {status === 'checking' && !tracker ? (
         <Skeleton />
       ) : (
@@ -108,7 +109,6 @@ function VesselTracker({ vessel, vessels }) {
           />
         </Card>
       )}
-      {schedule && <DueBanner schedule={schedule} lastReport={lastReport} nowMs={nowMs} />}
       {(!schedule || status === 'unknown') && (
         <StatusAdvice vessel={vessel} status={status} tracker={tracker} query={query} />
       )}

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { ChipRow } from '../../components/Chip';
 import { StatusPill } from '../../components/StatusPill';
 import { isUnsent } from '../../domain/submissions';
@@ -16,7 +17,7 @@ export function TripPills({ operation }) {
   const unsentCount = submissions.filter(isUnsent).length;
   const queriedCount = submissions.filter(({ state }) => state === 'queried').length;
   return (
-    <ChipRow>
+    <ChipRow style={styles.pills}>
       <StatusPill {...STATUS_APPEARANCES[status]} label={t(`trips.statuses.${status}`)} />
       {unsentCount > 0 && (
         <StatusPill
@@ -35,3 +36,5 @@ export function TripPills({ operation }) {
     </ChipRow>
   );
 }
+
+const styles = StyleSheet.create({ pills: { flexShrink: 1 } });

@@ -16,32 +16,32 @@ import { useAuthorities } from '../../hooks/useAuthorities';
 import { useOperations } from '../../hooks/useOperations';
 import { TripPills } from './TripPills';
 
-function TripCard({ operation, onPress }) {
-  const { t } = useTranslation();
-  const { departAt, landedAt, vesselName, symbol, landingPlace } = operation;
+function formatTripDates({ departAt, landedAt }, t) {
   const departDate = toBrisbaneDate(departAt);
   const lastDate = toBrisbaneDate(landedAt ?? departAt);
-  const lastDateText = formatCalendarDate(lastDate, 'd MMM yyyy');
-  const dateText =
-    departDate === lastDate
-      ? lastDateText
-      : t('trips.dateRange', {
-          first: formatCalendarDate(departDate, 'd MMM'),
-          last: lastDateText,
-        });
+  const last = formatCalendarDate(lastDate, 'd MMM yyyy');
+  if (!landedAt) return t('trips.openDateRange', { first: last });
+  if (departDate === lastDate) return last;
+  return t('trips.dateRange', { first: formatCalendarDate(departDate, 'd MMM'), last });
+}
 
+function TripCard({ operation, onPress }) {
+  const { t } = useTranslation();
+  const { vesselName, symbol, landingPlace } = operation;
   return (
     <Card onPress={onPress} style={styles.card}>
       <View style={styles.text}>
         <View>
-          <AppText variant="title">{dateText}</AppText>
+          <AppText variant="title">{formatTripDates(operation, t)}</AppText>
           <AppText variant="secondary" color="textMuted">
             {[vesselName, symbol, landingPlace].join(' · ')}
           </AppText>
         </View>
         <SpacedRow style={styles.summary}>
           <TripPills operation={operation} />
-          <AppText variant="bodyStrong">{formatKg(getTotalCatchKg(operation))}</AppText>
+          <AppText variant="bodyStrong" style={styles.weight}>
+            {formatKg(getTotalCatchKg(operation))}
+          </AppText>
         </SpacedRow>
       </View>
       <Icon name="chevron-forward" />
@@ -88,5 +88,6 @@ export function TripsScreen({ navigation }) {
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   summary: { rowGap: 8 },
+  weight: { marginLeft: 'auto' },
   text: { flex: 1, gap: 8 },
 });
