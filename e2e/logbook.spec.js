@@ -1,5 +1,11 @@
 import { addCalendarDays, toBrisbaneDate } from '../mobile/src/domain/time';
-import { addCatchLine, chooseLogDate, chooseNoFishing, chooseReceiver } from './steps/logbook';
+import {
+  addCatchLine,
+  chooseLogDate,
+  chooseNoFishing,
+  chooseReceiver,
+  openCatchLog,
+} from './steps/logbook';
 import {
   expectReceived,
   expectSavedNotSent,

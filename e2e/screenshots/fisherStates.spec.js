@@ -1,4 +1,4 @@
-import { chooseNoFishing } from '../steps/logbook';
+import { chooseNoFishing, openCatchLog } from '../steps/logbook';
 import { tapButton } from '../steps/notices';
 import { allowGps } from '../steps/position';
 import { openMenuItem } from '../steps/sideMenu';

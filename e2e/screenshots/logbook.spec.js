@@ -1,11 +1,11 @@
-import { addCatchLine, chooseNoFishing, chooseReceiver } from '../steps/logbook';
+import { addCatchLine, chooseNoFishing, chooseReceiver, openCatchLog } from '../steps/logbook';
 import { tapButton } from '../steps/notices';
 import { openMenuItem } from '../steps/sideMenu';
 import { expect, test } from '../support/screenshots';
 
 test('catch log', async ({ page, createAccount, logIn, captureScreen }) => {
   await logIn(await createAccount('fisherWithActiveOperation'));
-  await tapButton(page, 'Catch log');
+  await openCatchLog(page);
   await expect(page.getByText('1 day to log')).toBeVisible();
   await captureScreen('log');
   await tapButton(page, /Day 3/);

@@ -22,3 +22,8 @@ export async function chooseReceiver(page, buttonName, searchText) {
   await page.getByRole('dialog').getByRole('searchbox').fill(searchText);
   await page.getByRole('dialog').getByRole('radio', { name: searchText }).first().click();
 }
+
+/** The name of Home's tile ends with the count of missing days, if there are any. */
+export function openCatchLog(page) {
+  return tapButton(page, /^Catch log/);
+}
