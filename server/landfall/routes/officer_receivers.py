@@ -4,9 +4,10 @@ from typing import Annotated
 from fastapi import APIRouter, Query
 
 from landfall.routes.dependencies import CurrentOfficer, DatabaseSession
-from landfall.schemas.admin import RegisteredReceiver, SearchQuery
+from landfall.schemas.admin import RegisteredReceiver
 from landfall.schemas.admin_bodies import ReceiverBody
 from landfall.schemas.base import Page
+from landfall.schemas.paging import SearchQuery
 from landfall.services.admin import receivers
 
 router = APIRouter(prefix="/officer/receivers", tags=["admin"])

@@ -2,16 +2,15 @@
 
 from datetime import date, datetime
 from enum import StrEnum, auto
-from typing import Annotated, Any
+from typing import Any
 from uuid import UUID
 
-from pydantic import Field, StringConstraints
+from pydantic import Field
 
 from landfall.domain.enums import LicenceType
 from landfall.schemas.authorities import LicenceReply, VesselReply
 from landfall.schemas.base import Schema
-from landfall.schemas.fields import STORABLE_TEXT_PATTERN
-from landfall.schemas.paging import PageQuery
+from landfall.schemas.paging import SearchQuery
 from landfall.schemas.quota import QuotaUnitReply
 
 
@@ -22,10 +21,6 @@ class LicenceFilter(StrEnum):
     EXPIRING = auto()
     SUSPENDED = auto()
     EXPIRED = auto()
-
-
-class SearchQuery(PageQuery):
-    search: Annotated[str, StringConstraints(max_length=254, pattern=STORABLE_TEXT_PATTERN)] = ""
 
 
 class LicenceQuery(SearchQuery):

@@ -4,7 +4,8 @@ from datetime import date
 import pytest
 
 from landfall.domain.seasons import Season, get_season_containing
-from tests.support.admin import build_allocation, get_json, get_outcome
+from tests.support.admin import build_allocation, get_json
+from tests.support.notices import get_refusal
 
 ADJUSTMENT = {"previousAllocationKg": 1000, "allocationKg": 1250.5, "reason": "Leased in"}
 
@@ -71,7 +72,7 @@ async def test_invalid_allocation_is_refused(fisher, officer_client, fields, exp
 
     response = await officer_client.post("/officer/quota", json=allocation)
 
-    assert get_outcome(response) == (422, expected_code)
+    assert get_refusal(response) == (422, expected_code)
 
 
 async def test_fisher_licence_cannot_hold_quota(fisher, officer_client):
@@ -79,7 +80,7 @@ async def test_fisher_licence_cannot_hold_quota(fisher, officer_client):
 
     response = await officer_client.post("/officer/quota", json=allocation)
 
-    assert get_outcome(response) == (422, "wrong_licence_type")
+    assert get_refusal(response) == (422, "wrong_licence_type")
 
 
 async def test_adjustment_changes_the_available_weight(officer_client, adjustment_path):

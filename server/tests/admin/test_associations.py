@@ -1,11 +1,12 @@
 import asyncio
 
 from landfall.domain.enums import LicenceType
-from tests.support.admin import get_json, get_licence_path, get_outcome
+from tests.support.admin import get_json, get_licence_path
 from tests.support.factories import build_pre_trip_notice, create_licence, create_user
+from tests.support.notices import get_refusal
 
 
-async def associate(officer_client, fisher_licence, primary_licence):
+async def put_association(officer_client, fisher_licence, primary_licence):
     return await officer_client.put(
         f"{get_licence_path(fisher_licence)}/association",
         json={"primaryLicenceId": str(primary_licence.id)},
@@ -15,7 +16,7 @@ async def associate(officer_client, fisher_licence, primary_licence):
 async def test_new_association_replaces_the_current_one(
     fisher, fisher_client, other_fisher, officer_client
 ):
-    await associate(officer_client, fisher.fisher_licence, other_fisher.primary_licence)
+    await put_association(officer_client, fisher.fisher_licence, other_fisher.primary_licence)
 
     association = (await get_json(fisher_client, "/me/authorities"))["association"]
     assert association["primaryLicenceId"] == str(other_fisher.primary_licence.id)
@@ -24,15 +25,19 @@ async def test_new_association_replaces_the_current_one(
 async def test_concurrent_requests_associate_once(fisher, other_fisher, officer_client):
     licences = (fisher.fisher_licence, other_fisher.primary_licence)
 
-    responses = await asyncio.gather(*[associate(officer_client, *licences) for _ in range(3)])
+    responses = await asyncio.gather(
+        *[put_association(officer_client, *licences) for _ in range(3)]
+    )
 
     assert sorted(response.status_code for response in responses) == [204, 409, 409]
 
 
 async def test_fisher_licence_cannot_be_the_primary(fisher, other_fisher, officer_client):
-    response = await associate(officer_client, fisher.fisher_licence, other_fisher.fisher_licence)
+    response = await put_association(
+        officer_client, fisher.fisher_licence, other_fisher.fisher_licence
+    )
 
-    assert get_outcome(response) == (422, "wrong_licence_type")
+    assert get_refusal(response) == (422, "wrong_licence_type")
 
 
 async def test_ended_association_makes_the_fisher_ineligible(fisher, fisher_client, officer_client):

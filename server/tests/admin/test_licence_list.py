@@ -19,6 +19,14 @@ async def create_expiring_licence(session, days_left):
     return await create_licence(session, holder, LicenceType.PRIMARY, expiry=expiry)
 
 
+async def test_search_finds_a_holder_typed_with_a_curly_apostrophe(session, officer_client):
+    given_name = generate_code("N")
+    holder = await create_user(session, display_name=f"{given_name} O'Brien")
+    licence = await create_licence(session, holder, LicenceType.PRIMARY)
+
+    assert await search_numbers(officer_client, search=f"{given_name} O’Brien") == [licence.number]
+
+
 async def test_search_finds_a_licence_by_mark(fisher, officer_client):
     numbers = await search_numbers(officer_client, search=f" {fisher.tender.mark.lower()} ")
 

@@ -5,8 +5,9 @@ from uuid import uuid4
 import pytest
 
 from landfall.domain.time import get_now, to_brisbane_date
-from tests.support.admin import build_licence, get_json, get_licence_path, get_outcome
+from tests.support.admin import build_licence, get_json, get_licence_path
 from tests.support.factories import build_pre_trip_notice, create_user
+from tests.support.notices import get_refusal
 
 REASON = {"reason": "Unpaid fees"}
 
@@ -34,7 +35,7 @@ async def test_number_is_a_duplicate_in_any_case_and_spacing(fisher, officer_cli
 
     response = await officer_client.post("/officer/authorities", json=licence)
 
-    assert get_outcome(response) == (409, "duplicate_licence_number")
+    assert get_refusal(response) == (409, "duplicate_licence_number")
 
 
 async def test_concurrent_requests_issue_one_licence(fisher, officer_client):
@@ -63,13 +64,13 @@ async def test_invalid_licence_is_refused(fisher, officer_client, fields, expect
 
     response = await officer_client.post("/officer/authorities", json=licence)
 
-    assert get_outcome(response) == expected_outcome
+    assert get_refusal(response) == expected_outcome
 
 
 async def test_officer_cannot_hold_a_licence(officer, officer_client):
     response = await officer_client.post("/officer/authorities", json=build_licence(officer))
 
-    assert get_outcome(response) == (422, "invalid_holder")
+    assert get_refusal(response) == (422, "invalid_holder")
 
 
 async def test_renewal_makes_an_expired_licence_active(fisher, officer_client):
@@ -89,7 +90,7 @@ async def test_renewal_to_a_past_date_is_refused(fisher, officer_client):
 
     response = await officer_client.post(f"{path}/renew", json={"expiry": str(yesterday)})
 
-    assert get_outcome(response) == (422, "expiry_in_past")
+    assert get_refusal(response) == (422, "expiry_in_past")
 
 
 async def test_suspension_makes_the_fisher_ineligible(fisher, fisher_client, officer_client):
@@ -130,13 +131,13 @@ async def test_active_licence_cannot_be_reinstated(fisher, officer_client):
 
     response = await officer_client.post(f"{path}/reinstate", json=REASON)
 
-    assert get_outcome(response) == (409, "not_suspended")
+    assert get_refusal(response) == (409, "not_suspended")
 
 
 async def test_unknown_licence_is_not_found(officer_client):
     response = await officer_client.post(f"/officer/authorities/{uuid4()}/suspend", json=REASON)
 
-    assert get_outcome(response) == (404, "unknown_licence")
+    assert get_refusal(response) == (404, "unknown_licence")
 
 
 async def test_withdrawn_symbol_is_refused_on_a_new_notice(fisher, fisher_client, officer_client):
@@ -145,7 +146,7 @@ async def test_withdrawn_symbol_is_refused_on_a_new_notice(fisher, fisher_client
 
     response = await fisher_client.post("/pre-trip-notices", json=build_pre_trip_notice(fisher))
 
-    assert get_outcome(response) == (422, "symbol_not_held")
+    assert get_refusal(response) == (422, "symbol_not_held")
 
 
 async def test_notice_submitted_before_a_symbol_was_withdrawn_is_accepted(

@@ -1,6 +1,7 @@
 import pytest
 
-from tests.support.admin import build_receiver, get_json, get_outcome
+from tests.support.admin import build_receiver, get_json
+from tests.support.notices import get_refusal
 
 
 @pytest.fixture
@@ -22,7 +23,7 @@ async def test_buyer_number_is_a_duplicate_in_any_case_and_spacing(officer_clien
 
     response = await officer_client.post("/officer/receivers", json=duplicate)
 
-    assert get_outcome(response) == (409, "duplicate_buyer_number")
+    assert get_refusal(response) == (409, "duplicate_buyer_number")
 
 
 async def test_update_is_stored(officer_client, receiver):
@@ -37,4 +38,4 @@ async def test_update_is_stored(officer_client, receiver):
 async def test_unknown_receiver_cannot_be_updated(officer_client):
     response = await officer_client.put("/officer/receivers", json=build_receiver())
 
-    assert get_outcome(response) == (404, "unknown_receiver")
+    assert get_refusal(response) == (404, "unknown_receiver")

@@ -1,5 +1,6 @@
-from tests.support.admin import build_vessel, get_json, get_licence_path, get_outcome
+from tests.support.admin import build_vessel, get_json, get_licence_path
 from tests.support.factories import build_pre_trip_notice
+from tests.support.notices import get_refusal
 from tests.support.tracker import build_manual_report
 
 
@@ -31,7 +32,7 @@ async def test_tender_can_become_the_primary_vessel(fisher, fisher_client, offic
 async def test_mark_is_a_duplicate_in_any_case_and_spacing(fisher, other_fisher, officer_client):
     response = await add_vessel(officer_client, fisher, mark=f" {other_fisher.vessel.mark.lower()}")
 
-    assert get_outcome(response) == (409, "duplicate_mark")
+    assert get_refusal(response) == (409, "duplicate_mark")
 
 
 async def test_tracker_is_on_one_vessel_only(fisher, other_fisher, officer_client):
@@ -39,7 +40,7 @@ async def test_tracker_is_on_one_vessel_only(fisher, other_fisher, officer_clien
 
     response = await officer_client.put(f"/officer/vessels/{fisher.tender.id}", json=vessel)
 
-    assert get_outcome(response) == (409, "duplicate_tracker")
+    assert get_refusal(response) == (409, "duplicate_tracker")
 
 
 async def test_refused_vessel_leaves_the_primary_vessel(fisher, fisher_client, officer_client):
@@ -70,7 +71,7 @@ async def test_removed_vessel_cannot_be_changed(fisher, officer_client):
 
     response = await officer_client.put(path, json=build_vessel())
 
-    assert get_outcome(response) == (409, "vessel_removed")
+    assert get_refusal(response) == (409, "vessel_removed")
 
 
 async def test_notice_submitted_before_a_removal_is_accepted(fisher, fisher_client, officer_client):

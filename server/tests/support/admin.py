@@ -38,7 +38,3 @@ async def get_json(client, path, **params):
 async def list_audit_entries(officer_client, licence):
     page = await get_json(officer_client, "/officer/audit-log", licenceId=str(licence.id))
     return page["items"]
-
-
-def get_outcome(response):
-    return response.status_code, response.json()["code"]

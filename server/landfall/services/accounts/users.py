@@ -3,11 +3,12 @@
 from uuid import UUID
 
 from pydantic import TypeAdapter
-from sqlalchemy import func, select
+from sqlalchemy import ColumnElement, func, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from landfall.domain.enums import Role, Topic
+from landfall.domain.search_text import split_search_words
 from landfall.errors import ConflictError, NotFoundError
 from landfall.models.accounts import User
 from landfall.models.licences import Licence
@@ -23,11 +24,6 @@ from landfall.services.search import build_search_condition
 
 SORT_NAME = func.lower(User.display_name).label("sort_name")
 USER_ORDER = Keyset((SORT_NAME, User.id), TypeAdapter(tuple[SearchText, UUID]), is_ascending=True)
-LICENCE_SEARCH_TEXT = (
-    select(Licence.holder_user_id, func.string_agg(Licence.number, " ").label("text"))
-    .group_by(Licence.holder_user_id)
-    .subquery()
-)
 
 
 def build_email_taken_error() -> ConflictError:
@@ -83,13 +79,15 @@ async def get_user(session: AsyncSession, user_id: UUID) -> User:
     return user
 
 
+def build_word_condition(word: str) -> ColumnElement[bool]:
+    holder_ids = select(Licence.holder_user_id).where(build_search_condition(word, Licence.number))
+    return build_search_condition(word, User.display_name, User.email) | User.id.in_(holder_ids)
+
+
 async def list_users(session: AsyncSession, query: UserQuery) -> Page[UserSummary]:
     """List users by name. Each word of `query.search` must be in a name, email or licence."""
-    search_columns = (User.display_name, User.email, LICENCE_SEARCH_TEXT.c.text)
-    statement = (
-        select(User, SORT_NAME, User.id.label("id"))
-        .outerjoin(LICENCE_SEARCH_TEXT, LICENCE_SEARCH_TEXT.c.holder_user_id == User.id)
-        .where(build_search_condition(query.search, *search_columns))
+    statement = select(User, SORT_NAME, User.id.label("id")).where(
+        *[build_word_condition(word) for word in split_search_words(query.search)]
     )
     if query.role:
         statement = statement.where(User.role == query.role)

@@ -1,8 +1,6 @@
 """Reading the audit log."""
 
-from typing import Annotated
-
-from pydantic import Field, TypeAdapter
+from pydantic import TypeAdapter
 from sqlalchemy import Text, cast, func, or_, select
 from sqlalchemy.dialects.postgresql import JSONPATH
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -12,11 +10,11 @@ from landfall.models.audit import AuditEntry
 from landfall.models.licences import Licence
 from landfall.schemas.admin import AuditEntryReply, AuditQuery
 from landfall.schemas.base import Page
-from landfall.services.admin.listing import build_search_condition
+from landfall.schemas.fields import BigSerial
 from landfall.services.paging import Keyset
+from landfall.services.search import build_search_condition
 
-EntryId = Annotated[int, Field(ge=1, lt=2**63)]
-AUDIT_KEYSET = Keyset((AuditEntry.id,), TypeAdapter(tuple[EntryId]))
+AUDIT_ORDER = Keyset((AuditEntry.id,), TypeAdapter(tuple[BigSerial]))
 DETAIL_VALUES = cast(func.jsonb_path_query_array(AuditEntry.details, cast("$.*", JSONPATH)), Text)
 SEARCH_COLUMNS = (
     User.display_name,
@@ -42,8 +40,8 @@ async def search_audit_log(session: AsyncSession, query: AuditQuery) -> Page[Aud
                 AuditEntry.details["primaryLicenceNumber"].astext == number,
             )
         )
-    result = await session.execute(AUDIT_KEYSET.restrict_to_page(statement, query))
-    rows, next_cursor = AUDIT_KEYSET.split_page(result.all(), query)
+    result = await session.execute(AUDIT_ORDER.restrict_to_page(statement, query))
+    rows, next_cursor = AUDIT_ORDER.split_page(result.all(), query)
     return Page(
         items=[AuditEntryReply.model_validate(row) for row in rows], next_cursor=next_cursor
     )

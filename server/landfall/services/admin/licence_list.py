@@ -6,18 +6,20 @@ from pydantic import TypeAdapter
 from sqlalchemy import ColumnElement, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from landfall.domain.search_text import split_search_words
 from landfall.domain.time import get_now, to_brisbane_date
 from landfall.models.accounts import User
 from landfall.models.licences import Licence, Vessel
 from landfall.schemas.admin import LicenceCounts, LicenceFilter, LicenceQuery, LicenceSummary
 from landfall.schemas.base import Page
 from landfall.schemas.fields import Code
-from landfall.services.admin.listing import AscendingKeyset, build_search_condition
 from landfall.services.authorities import list_licences
 from landfall.services.eligibility import is_suspended
+from landfall.services.paging import Keyset
+from landfall.services.search import build_search_condition
 
 EXPIRY_WARNING_PERIOD = timedelta(days=30)
-LICENCE_KEYSET = AscendingKeyset((Licence.number,), TypeAdapter(tuple[Code]))
+LICENCE_ORDER = Keyset((Licence.number,), TypeAdapter(tuple[Code]), is_ascending=True)
 
 
 def build_word_condition(word: str) -> ColumnElement[bool]:
@@ -59,15 +61,15 @@ async def search_licences(session: AsyncSession, query: LicenceQuery) -> Page[Li
     statement = (
         select(Licence.id, Licence.number, vessel_name.label("vessel_name"))
         .join(User, User.id == Licence.holder_user_id)
-        .where(*[build_word_condition(word) for word in query.search.split()])
+        .where(*[build_word_condition(word) for word in split_search_words(query.search)])
     )
     if query.type:
         statement = statement.where(Licence.type == query.type)
     if query.status:
         statement = statement.where(build_status_conditions(now)[query.status])
 
-    result = await session.execute(LICENCE_KEYSET.restrict_to_page(statement, query))
-    rows, next_cursor = LICENCE_KEYSET.split_page(result.all(), query)
+    result = await session.execute(LICENCE_ORDER.restrict_to_page(statement, query))
+    rows, next_cursor = LICENCE_ORDER.split_page(result.all(), query)
     licences = await list_licences(session, Licence.id.in_([row.id for row in rows]), now)
     licences_by_id = {licence.id: licence for licence in licences}
     items = [

@@ -9,17 +9,19 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from landfall.domain.enums import Topic
 from landfall.errors import ConflictError, NotFoundError
 from landfall.models.receivers import Receiver
-from landfall.schemas.admin import RegisteredReceiver, SearchQuery
+from landfall.schemas.admin import RegisteredReceiver
 from landfall.schemas.admin_bodies import ReceiverBody
 from landfall.schemas.base import Page
 from landfall.schemas.fields import Code, Name
+from landfall.schemas.paging import SearchQuery
 from landfall.services.admin.conflicts import refuse_duplicates
-from landfall.services.admin.listing import AscendingKeyset, build_search_condition
 from landfall.services.audit import record_audit_entry
 from landfall.services.changes import publish_change
+from landfall.services.paging import Keyset
+from landfall.services.search import build_search_condition
 
-RECEIVER_KEYSET = AscendingKeyset(
-    (Receiver.name, Receiver.buyer_number), TypeAdapter(tuple[Name, Code])
+RECEIVER_ORDER = Keyset(
+    (Receiver.name, Receiver.buyer_number), TypeAdapter(tuple[Name, Code]), is_ascending=True
 )
 
 
@@ -27,8 +29,8 @@ async def search_receivers(session: AsyncSession, query: SearchQuery) -> Page[Re
     statement = select(Receiver).where(
         build_search_condition(query.search, Receiver.name, Receiver.buyer_number, Receiver.email)
     )
-    result = await session.scalars(RECEIVER_KEYSET.restrict_to_page(statement, query))
-    receivers, next_cursor = RECEIVER_KEYSET.split_page(result.all(), query)
+    result = await session.scalars(RECEIVER_ORDER.restrict_to_page(statement, query))
+    receivers, next_cursor = RECEIVER_ORDER.split_page(result.all(), query)
     items = [RegisteredReceiver.model_validate(receiver) for receiver in receivers]
     return Page(items=items, next_cursor=next_cursor)
 
