@@ -63,12 +63,17 @@ async def create_officer(session: AsyncSession, credentials: OfficerCredentials)
     return user
 
 
+def invite_new_user(session: AsyncSession, officer_id: UUID, user: User) -> None:
+    send_invitation(session, user)
+    details = {"name": user.display_name, "role": user.role}
+    record_audit_entry(session, officer_id, "user_created", user.email, details=details)
+
+
 async def create_user(session: AsyncSession, officer_id: UUID, body: CreateUserBody) -> User:
     """Create an account with no password, and mail its invitation."""
     user = await insert_user(session, body)
-    send_invitation(session, user)
-    details = {"name": user.display_name, "role": user.role}
-    await record_user_change(session, officer_id, "user_created", user, details)
+    invite_new_user(session, officer_id, user)
+    await publish_change(session, [Topic.AUTHORITIES], None, user.id)
     return user
 
 

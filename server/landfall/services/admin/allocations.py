@@ -1,5 +1,6 @@
 """Allocating quota to a primary licence, and adjusting an allocation."""
 
+from decimal import Decimal
 from uuid import UUID
 
 from sqlalchemy import select
@@ -10,6 +11,7 @@ from landfall.domain.formatting import format_weight
 from landfall.domain.seasons import Season, list_allocatable_seasons
 from landfall.domain.time import get_now, to_brisbane_date
 from landfall.errors import ConflictError, NotFoundError, RuleError
+from landfall.models.licences import Licence
 from landfall.models.quota import QuotaUnit
 from landfall.models.reference import QuotaCategory
 from landfall.schemas.admin import CategorySeasons
@@ -17,7 +19,11 @@ from landfall.schemas.admin_bodies import AdjustmentBody, AllocationBody
 from landfall.schemas.base import Page
 from landfall.schemas.quota import QuotaUnitReply
 from landfall.services.admin.conflicts import refuse_duplicates
-from landfall.services.admin.licence_changes import lock_licence, record_licence_change
+from landfall.services.admin.licence_changes import (
+    audit_licence_change,
+    lock_licence,
+    publish_licence_change,
+)
 from landfall.services.quota import list_quota_units
 
 
@@ -49,6 +55,40 @@ def resolve_season(category: QuotaCategory, label: str | None) -> Season:
     raise RuleError("invalid_season", f"The {category.name} season must be {choices}.", "season")
 
 
+def build_quota_unit(
+    licence: Licence, category: QuotaCategory, season: Season, allocation_kg: Decimal
+) -> QuotaUnit:
+    return QuotaUnit(
+        licence_id=licence.id,
+        category=category.code,
+        season=season.label,
+        starts_on=season.starts_on,
+        ends_on=season.ends_on,
+        allocation_kg=allocation_kg,
+    )
+
+
+def audit_allocation(
+    session: AsyncSession,
+    officer_id: UUID,
+    licence: Licence,
+    unit: QuotaUnit,
+    category_name: str,
+    previous_kg: Decimal | None = None,
+    reason: str | None = None,
+) -> None:
+    """Record the allocation of `unit`. `previous_kg` is None for a new unit."""
+    details = {
+        "category": category_name,
+        "season": unit.season,
+        "allocationKg": float(unit.allocation_kg),
+    }
+    if previous_kg is not None:
+        details["previousAllocationKg"] = float(previous_kg)
+    action = "quota_allocated" if previous_kg is None else "quota_adjusted"
+    audit_licence_change(session, officer_id, licence, action, details, reason)
+
+
 async def allocate_quota(
     session: AsyncSession, officer_id: UUID, body: AllocationBody
 ) -> QuotaUnit:
@@ -58,14 +98,7 @@ async def allocate_quota(
         raise RuleError("unknown_category", f"{body.category} is not a quota category.", "category")
     season = resolve_season(category, body.season)
 
-    unit = QuotaUnit(
-        licence_id=licence.id,
-        category=category.code,
-        season=season.label,
-        starts_on=season.starts_on,
-        ends_on=season.ends_on,
-        allocation_kg=body.allocation_kg,
-    )
+    unit = build_quota_unit(licence, category, season, body.allocation_kg)
     duplicate = ConflictError(
         "duplicate_allocation",
         f"{licence.number} already has {category.name} quota for {season.label}. "
@@ -77,12 +110,8 @@ async def allocate_quota(
     ):
         session.add(unit)
 
-    details = {
-        "category": category.name,
-        "season": season.label,
-        "allocationKg": float(body.allocation_kg),
-    }
-    await record_licence_change(session, officer_id, licence, "quota_allocated", details)
+    audit_allocation(session, officer_id, licence, unit, category.name)
+    await publish_licence_change(session, licence)
     return unit
 
 
@@ -101,17 +130,11 @@ async def adjust_allocation(
     if body.allocation_kg == unit.allocation_kg:
         raise RuleError("allocation_unchanged", "That is the current allocation.", "allocationKg")
 
-    unit.allocation_kg = body.allocation_kg
     category = await session.get(QuotaCategory, unit.category)
-    details = {
-        "category": category.name if category else unit.category,
-        "season": unit.season,
-        "previousAllocationKg": float(body.previous_allocation_kg),
-        "allocationKg": float(body.allocation_kg),
-    }
-    await record_licence_change(
-        session, officer_id, licence, "quota_adjusted", details, body.reason
-    )
+    category_name = category.name if category else unit.category
+    previous_kg, unit.allocation_kg = unit.allocation_kg, body.allocation_kg
+    audit_allocation(session, officer_id, licence, unit, category_name, previous_kg, body.reason)
+    await publish_licence_change(session, licence)
     return unit
 
 

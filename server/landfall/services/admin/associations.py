@@ -1,5 +1,6 @@
 """Linking a fisher licence to the primary licence that it works under."""
 
+from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import select
@@ -9,7 +10,12 @@ from landfall.domain.enums import LicenceType
 from landfall.domain.time import get_now
 from landfall.errors import ConflictError
 from landfall.models.licences import Association, Licence
-from landfall.services.admin.licence_changes import lock_licence, record_licence_change
+from landfall.services.admin.licence_changes import (
+    audit_licence_change,
+    lock_licence,
+    publish_licence_change,
+    record_licence_change,
+)
 
 
 async def find_open_association(
@@ -23,10 +29,32 @@ async def find_open_association(
     return associations.first()
 
 
-async def close_association(
-    session: AsyncSession, officer_id: UUID, fisher_licence: Licence, association: Association
+def start_association(
+    session: AsyncSession,
+    officer_id: UUID,
+    fisher_licence: Licence,
+    primary_licence: Licence,
+    starts_at: datetime,
 ) -> None:
-    association.ends_at = get_now()
+    session.add(
+        Association(
+            fisher_licence_id=fisher_licence.id,
+            primary_licence_id=primary_licence.id,
+            starts_at=starts_at,
+        )
+    )
+    details = {"primaryLicenceNumber": primary_licence.number}
+    audit_licence_change(session, officer_id, fisher_licence, "association_started", details)
+
+
+async def close_association(
+    session: AsyncSession,
+    officer_id: UUID,
+    fisher_licence: Licence,
+    association: Association,
+    ends_at: datetime,
+) -> None:
+    association.ends_at = ends_at
     primary_licence = await session.get_one(Licence, association.primary_licence_id)
     details = {"primaryLicenceNumber": primary_licence.number}
     await record_licence_change(session, officer_id, fisher_licence, "association_ended", details)
@@ -42,18 +70,11 @@ async def associate_licences(
     if current and current.primary_licence_id == primary_licence_id:
         message = f"{fisher_licence.number} already works under {primary_licence.number}."
         raise ConflictError("already_associated", message, "primaryLicenceId")
+    now = get_now()
     if current:
-        await close_association(session, officer_id, fisher_licence, current)
-
-    session.add(
-        Association(
-            fisher_licence_id=fisher_licence_id,
-            primary_licence_id=primary_licence_id,
-            starts_at=current.ends_at if current else get_now(),
-        )
-    )
-    details = {"primaryLicenceNumber": primary_licence.number}
-    await record_licence_change(session, officer_id, fisher_licence, "association_started", details)
+        await close_association(session, officer_id, fisher_licence, current, now)
+    start_association(session, officer_id, fisher_licence, primary_licence, now)
+    await publish_licence_change(session, fisher_licence)
 
 
 async def end_association(session: AsyncSession, officer_id: UUID, fisher_licence_id: UUID) -> None:
@@ -62,4 +83,4 @@ async def end_association(session: AsyncSession, officer_id: UUID, fisher_licenc
     if current is None:
         message = f"{fisher_licence.number} does not work under a primary licence."
         raise ConflictError("not_associated", message)
-    await close_association(session, officer_id, fisher_licence, current)
+    await close_association(session, officer_id, fisher_licence, current, get_now())

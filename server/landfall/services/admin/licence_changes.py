@@ -34,7 +34,7 @@ async def lock_licence(
     return licence
 
 
-async def record_licence_change(
+def audit_licence_change(
     session: AsyncSession,
     officer_id: UUID,
     licence: Licence,
@@ -51,4 +51,20 @@ async def record_licence_change(
         details=to_jsonable_python(details),
         reason=reason,
     )
+
+
+async def publish_licence_change(session: AsyncSession, licence: Licence) -> None:
     await publish_change(session, LICENCE_TOPICS, licence.id, licence.holder_user_id)
+
+
+async def record_licence_change(
+    session: AsyncSession,
+    officer_id: UUID,
+    licence: Licence,
+    action: str,
+    details: dict[str, Any] | None = None,
+    reason: str | None = None,
+) -> None:
+    """Audit and publish one change. An import audits each of its changes and publishes once."""
+    audit_licence_change(session, officer_id, licence, action, details, reason)
+    await publish_licence_change(session, licence)

@@ -1,5 +1,6 @@
 """Issuing, renewing, suspending and reinstating licences, and setting their symbols."""
 
+from datetime import date
 from uuid import UUID
 
 from sqlalchemy import select
@@ -13,7 +14,12 @@ from landfall.models.licences import Licence, Suspension, SymbolWithdrawal
 from landfall.models.reference import Symbol
 from landfall.schemas.admin_bodies import LicenceBody, RenewalBody, SymbolsBody
 from landfall.services.admin.conflicts import refuse_duplicates
-from landfall.services.admin.licence_changes import lock_licence, record_licence_change
+from landfall.services.admin.licence_changes import (
+    audit_licence_change,
+    lock_licence,
+    publish_licence_change,
+    record_licence_change,
+)
 
 
 async def get_known_symbols(session: AsyncSession) -> set[str]:
@@ -30,6 +36,18 @@ def validate_symbols(
         message = f"{min(unknown_symbols)} is not a fishery symbol."
         raise RuleError("unknown_symbol", message, "symbols")
     return sorted(set(symbols))
+
+
+def audit_licence_issue(
+    session: AsyncSession, officer_id: UUID, licence: Licence, holder: User
+) -> None:
+    details = {
+        "type": licence.type,
+        "holderName": holder.display_name,
+        "expiry": licence.expiry,
+        "symbols": licence.symbols,
+    }
+    audit_licence_change(session, officer_id, licence, "licence_issued", details)
 
 
 async def issue_licence(session: AsyncSession, officer_id: UUID, body: LicenceBody) -> Licence:
@@ -57,14 +75,15 @@ async def issue_licence(session: AsyncSession, officer_id: UUID, body: LicenceBo
     async with refuse_duplicates(session, conflicts):
         session.add(licence)
 
-    details = {
-        "type": licence.type,
-        "holderName": holder.display_name,
-        "expiry": licence.expiry,
-        "symbols": licence.symbols,
-    }
-    await record_licence_change(session, officer_id, licence, "licence_issued", details)
+    audit_licence_issue(session, officer_id, licence, holder)
+    await publish_licence_change(session, licence)
     return licence
+
+
+def set_expiry(session: AsyncSession, officer_id: UUID, licence: Licence, expiry: date) -> None:
+    details = {"previousExpiry": licence.expiry, "expiry": expiry}
+    licence.expiry = expiry
+    audit_licence_change(session, officer_id, licence, "licence_renewed", details)
 
 
 async def renew_licence(
@@ -77,9 +96,8 @@ async def renew_licence(
     if body.expiry < to_brisbane_date(get_now()):
         raise RuleError("expiry_in_past", "Choose today or a later date.", "expiry")
 
-    details = {"previousExpiry": licence.expiry, "expiry": body.expiry}
-    licence.expiry = body.expiry
-    await record_licence_change(session, officer_id, licence, "licence_renewed", details)
+    set_expiry(session, officer_id, licence, body.expiry)
+    await publish_licence_change(session, licence)
 
 
 async def find_open_suspension(session: AsyncSession, licence_id: UUID) -> Suspension | None:

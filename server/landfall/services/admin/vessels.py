@@ -11,7 +11,12 @@ from landfall.errors import ConflictError, NotFoundError
 from landfall.models.licences import Licence, Vessel
 from landfall.schemas.admin_bodies import VesselBody
 from landfall.services.admin.conflicts import refuse_duplicates
-from landfall.services.admin.licence_changes import lock_licence, record_licence_change
+from landfall.services.admin.licence_changes import (
+    audit_licence_change,
+    lock_licence,
+    publish_licence_change,
+    record_licence_change,
+)
 
 
 async def demote_primary_vessel(session: AsyncSession, licence_id: UUID) -> None:
@@ -41,13 +46,20 @@ async def save_vessel(session: AsyncSession, vessel: Vessel, body: VesselBody) -
         session.add(vessel)
 
 
+def audit_new_vessel(
+    session: AsyncSession, officer_id: UUID, licence: Licence, body: VesselBody
+) -> None:
+    audit_licence_change(session, officer_id, licence, "vessel_added", body.model_dump())
+
+
 async def add_vessel(
     session: AsyncSession, officer_id: UUID, licence_id: UUID, body: VesselBody
 ) -> Vessel:
     licence = await lock_licence(session, licence_id, LicenceType.PRIMARY)
     vessel = Vessel(licence_id=licence_id, is_primary=False)
     await save_vessel(session, vessel, body)
-    await record_licence_change(session, officer_id, licence, "vessel_added", body.model_dump())
+    audit_new_vessel(session, officer_id, licence, body)
+    await publish_licence_change(session, licence)
     return vessel
 
 

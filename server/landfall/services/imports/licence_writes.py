@@ -2,19 +2,19 @@
 
 from dataclasses import dataclass, field
 from datetime import date
-from typing import Any
 from uuid import UUID, uuid4
 
-from pydantic_core import to_jsonable_python
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from landfall.domain.time import get_now
 from landfall.models.accounts import User
-from landfall.models.licences import Association, Licence, Vessel
+from landfall.models.licences import Licence, Vessel
 from landfall.schemas.admin_bodies import VesselBody
 from landfall.schemas.imports import LicenceRow
-from landfall.services.accounts.codes import send_invitation
-from landfall.services.audit import record_audit_entry
+from landfall.services.accounts.users import invite_new_user
+from landfall.services.admin.associations import start_association
+from landfall.services.admin.licences import audit_licence_issue, set_expiry
+from landfall.services.admin.vessels import audit_new_vessel
 
 
 def build_licence(row: LicenceRow, holder: User) -> Licence:
@@ -37,17 +37,11 @@ class LicenceWrites:
     async def save_all(
         self, session: AsyncSession, officer_id: UUID, stored_licences: dict[str, Licence]
     ) -> None:
-        def record_change(action: str, licence: Licence, details: dict[str, Any]) -> None:
-            record_audit_entry(
-                session,
-                officer_id,
-                action,
-                licence.number,
-                licence_id=licence.id,
-                details=to_jsonable_python(details),
-            )
+        session.add_all(self.new_users)
+        await session.flush()
+        for user in self.new_users:
+            invite_new_user(session, officer_id, user)
 
-        await self.save_users(session, officer_id)
         created_licences = {
             row.licence_number: build_licence(row, holder) for row, holder in self.new_licences
         }
@@ -57,18 +51,10 @@ class LicenceWrites:
         licences = stored_licences | created_licences
         for row, holder in self.new_licences:
             licence = licences[row.licence_number]
-            details = row.model_dump(include={"type", "expiry", "symbols"})
-            record_change("licence_issued", licence, details | {"holderName": holder.display_name})
+            audit_licence_issue(session, officer_id, licence, holder)
             if row.primary_licence:
-                session.add(
-                    Association(
-                        fisher_licence_id=licence.id,
-                        primary_licence_id=licences[row.primary_licence].id,
-                        starts_at=get_now(),
-                    )
-                )
-                details = {"primaryLicenceNumber": row.primary_licence}
-                record_change("association_started", licence, details)
+                primary_licence = licences[row.primary_licence]
+                start_association(session, officer_id, licence, primary_licence, get_now())
             if row.boat_name and row.boat_mark:
                 vessel = VesselBody(
                     name=row.boat_name,
@@ -77,17 +63,7 @@ class LicenceWrites:
                     tracker_id=row.tracker_id,
                 )
                 session.add(Vessel(licence_id=licence.id, **dict(vessel)))
-                record_change("vessel_added", licence, vessel.model_dump())
+                audit_new_vessel(session, officer_id, licence, vessel)
 
         for licence, expiry in self.renewals:
-            details = {"previousExpiry": licence.expiry, "expiry": expiry}
-            record_change("licence_renewed", licence, details)
-            licence.expiry = expiry
-
-    async def save_users(self, session: AsyncSession, officer_id: UUID) -> None:
-        session.add_all(self.new_users)
-        await session.flush()
-        for user in self.new_users:
-            send_invitation(session, user)
-            details = {"name": user.display_name, "role": user.role}
-            record_audit_entry(session, officer_id, "user_created", user.email, details=details)
+            set_expiry(session, officer_id, licence, expiry)

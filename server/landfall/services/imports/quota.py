@@ -1,5 +1,6 @@
 """Importing quota allocations."""
 
+from decimal import Decimal
 from uuid import UUID
 
 from sqlalchemy import select
@@ -11,8 +12,7 @@ from landfall.models.licences import Licence
 from landfall.models.quota import QuotaUnit
 from landfall.models.reference import QuotaCategory
 from landfall.schemas.imports import QuotaRow
-from landfall.services.admin.allocations import resolve_season
-from landfall.services.audit import record_audit_entry
+from landfall.services.admin.allocations import audit_allocation, build_quota_unit, resolve_season
 from landfall.services.imports.plans import (
     ImportPlan,
     PlannedChange,
@@ -75,14 +75,7 @@ class QuotaPlan(ImportPlan[QuotaRow]):
         if key in self.units:
             return self.add_adjustment(row, self.units[key], title)
 
-        unit = QuotaUnit(
-            licence_id=licence.id,
-            category=category.code,
-            season=season.label,
-            starts_on=season.starts_on,
-            ends_on=season.ends_on,
-            allocation_kg=row.allocation_kg,
-        )
+        unit = build_quota_unit(licence, category, season, row.allocation_kg)
         self.allocations.append((row, unit))
         return PlannedChange(
             is_new=True, description=f"{title}: {format_weight(row.allocation_kg)}"
@@ -100,26 +93,14 @@ class QuotaPlan(ImportPlan[QuotaRow]):
         return PlannedChange(is_new=False, description=description)
 
     async def write_changes(self, session: AsyncSession, officer_id: UUID) -> None:
-        def record_change(action: str, row: QuotaRow, unit: QuotaUnit, **extra: float) -> None:
-            details = {
-                "category": self.get_category(unit.category).name,
-                "season": unit.season,
-                "allocationKg": float(row.allocation_kg),
-            }
-            record_audit_entry(
-                session,
-                officer_id,
-                action,
-                row.licence_number,
-                licence_id=unit.licence_id,
-                details=details | extra,
-                reason=row.reason,
-            )
+        def audit_row(row: QuotaRow, unit: QuotaUnit, previous_kg: Decimal | None) -> None:
+            licence = self.licences[row.licence_number]
+            name = self.get_category(unit.category).name
+            audit_allocation(session, officer_id, licence, unit, name, previous_kg, row.reason)
 
         for row, unit in self.allocations:
-            record_change("quota_allocated", row, unit)
             session.add(unit)
+            audit_row(row, unit, previous_kg=None)
         for row, unit in self.adjustments:
-            previous_kg = float(unit.allocation_kg)
-            record_change("quota_adjusted", row, unit, previousAllocationKg=previous_kg)
-            unit.allocation_kg = row.allocation_kg
+            previous_kg, unit.allocation_kg = unit.allocation_kg, row.allocation_kg
+            audit_row(row, unit, previous_kg)
