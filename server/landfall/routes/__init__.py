@@ -7,9 +7,9 @@ from fastapi import APIRouter
 
 
 def list_routers() -> list[APIRouter]:
-    """Return the `router` of each module in this package that defines one."""
+    """Return the `router` of each module under this package that defines one."""
     modules = [
-        importlib.import_module(f"{__name__}.{module.name}")
-        for module in pkgutil.iter_modules(__path__)
+        importlib.import_module(module.name)
+        for module in pkgutil.walk_packages(__path__, prefix=f"{__name__}.")
     ]
     return [module.router for module in modules if hasattr(module, "router")]
