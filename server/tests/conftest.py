@@ -1,9 +1,11 @@
 import pytest
 from alembic import command
 from httpx import ASGITransport, AsyncClient
+from sqlalchemy import delete
 
 from landfall.domain.enums import Role
 from landfall.main import create_app
+from landfall.models.mail import QueuedMail
 from landfall.services.passwords import password_context
 from landfall.services.reference import read_reference_files, replace_reference_data
 from landfall.services.sessions import create_session_token
@@ -108,3 +110,10 @@ async def active_operation(fisher, fisher_client):
 async def quota_unit(session, fisher):
     """1,000 kg of coral trout, with nothing reported."""
     return await create_quota_unit(session, fisher)
+
+
+@pytest.fixture
+async def empty_mail_queue(session):
+    """A sender takes every due mail, and other tests leave thousands."""
+    await session.execute(delete(QueuedMail))
+    await session.commit()

@@ -4,7 +4,7 @@ from io import BytesIO
 import pytest
 import time_machine
 from pypdf import PdfReader
-from sqlalchemy import delete, select
+from sqlalchemy import select
 
 from landfall.domain.time import get_now
 from landfall.models.mail import QueuedMail
@@ -26,12 +26,12 @@ from tests.support.notices import (
     lodge_submission,
 )
 
+pytestmark = pytest.mark.usefixtures("empty_mail_queue")
+
 
 @pytest.fixture
-async def lodge_disposal(session, fisher_client, active_operation):
-    """Return a function that disposes of lines from a landed operation, into an empty queue."""
-    await session.execute(delete(QueuedMail))
-    await session.commit()
+async def lodge_disposal(fisher_client, active_operation):
+    """Return a function that disposes of lines from a landed operation."""
     lines = build_lines({CORAL_TROUT: 200, REDTHROAT_EMPEROR: 60})
     await lodge_notice(fisher_client, build_weight_notice(active_operation, lines=lines))
 

@@ -177,7 +177,7 @@ async def test_outage_does_not_excuse_an_earlier_fault(fisher, fisher_client):
     assert tracker["isFeedOutage"] is False
 
 
-@pytest.mark.usefixtures("silent_trip")
+@pytest.mark.usefixtures("empty_mail_queue", "silent_trip")
 async def test_worker_takes_a_fault_from_last_ping_to_mail_to_recovery(
     session, fisher, anonymous_client, tmp_path
 ):
