@@ -2,7 +2,7 @@
 
 from typing import Annotated
 
-from pydantic import AfterValidator, BeforeValidator, Field
+from pydantic import AfterValidator, BeforeValidator
 
 from landfall.domain.enums import EffortUnit
 from landfall.domain.seasons import check_season_start
@@ -70,12 +70,12 @@ class TepSpeciesRow(Schema):
 class ReferenceData(Schema):
     """Each field is named for its table and its CSV file."""
 
-    fisheries: list[FisheryRow] = Field(min_length=1)
-    symbols: list[SymbolRow] = Field(min_length=1)
-    quota_categories: list[QuotaCategoryRow] = Field(min_length=1)
-    species: list[SpeciesRow] = Field(min_length=1)
-    landing_places: list[LandingPlaceRow] = Field(min_length=1)
-    tep_species: list[TepSpeciesRow] = Field(min_length=1)
+    fisheries: list[FisheryRow]
+    symbols: list[SymbolRow]
+    quota_categories: list[QuotaCategoryRow]
+    species: list[SpeciesRow]
+    landing_places: list[LandingPlaceRow]
+    tep_species: list[TepSpeciesRow]
 
 
 class ReferenceReply(ReferenceData):

@@ -7,6 +7,7 @@ from sqlalchemy import delete, insert, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from landfall.domain.enums import Topic
+from landfall.errors import RuleError
 from landfall.models.base import Base
 from landfall.schemas.reference import ReferenceData
 from landfall.services.changes import publish_change
@@ -17,9 +18,10 @@ TABLES = [Base.metadata.tables[name] for name in ReferenceData.model_fields]
 
 def read_csv_rows(path: Path) -> list[dict[str, str | None]]:
     with path.open(encoding="utf-8-sig", newline="") as file:
-        return [
-            {column: cell or None for column, cell in row.items()} for row in csv.DictReader(file)
-        ]
+        rows = list(csv.DictReader(file))
+    if not rows:
+        raise RuleError("empty_reference_file", f"{path} has no rows.")
+    return [{column: cell or None for column, cell in row.items()} for row in rows]
 
 
 def read_reference_files(directory: Path = BUNDLED_DATA_DIRECTORY) -> ReferenceData:
