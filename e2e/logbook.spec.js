@@ -20,7 +20,7 @@ import { typePosition } from './steps/position';
 import { expect, test } from './support/fixtures';
 
 async function openNextLogDay(page) {
-  await tapButton(page, /^Catch log$/);
+  await openCatchLog(page);
   await tapButton(page, /^Log /);
 }
 

@@ -40,7 +40,7 @@ test('trips without data', async ({
 
   await network.goOffline();
   await page.reload();
-  await tapButton(page, /^Catch log$/);
+  await openCatchLog(page);
   await expect(page.getByRole('heading', { name: 'No signal' })).toBeVisible();
   await captureScreen('log-not-synced');
   await goBack(page);
@@ -53,7 +53,7 @@ test('trips without data', async ({
   await expect(page.getByText('No trips yet')).toBeVisible();
   await captureScreen('trips-empty');
   await goBack(page);
-  await tapButton(page, /^Catch log$/);
+  await openCatchLog(page);
   await captureScreen('log-no-trip');
 });
 
@@ -79,7 +79,7 @@ test('a nine-day trip offline', async ({ page, createAccount, logIn, network, ca
   });
   await allowGps(page, { lat: -19.703, lon: 148.855 });
   await logIn(fisher);
-  await tapButton(page, /^Catch log/);
+  await openCatchLog(page);
   await tapButton(page, /^Log /);
   await network.goOffline();
   await tapButton(page, 'Use my GPS position');
@@ -141,7 +141,7 @@ test('read-only', async ({ page, createAccount, logIn, captureScreen }) => {
   const fisher = await createAccount('fisherWithActiveOperation');
   const officer = await createAccount('officer');
   await logIn(fisher);
-  await tapButton(page, /^Catch log/);
+  await openCatchLog(page);
   const licenceId = fisher.association.fisherLicenceId;
   await officer.api.post(`/officer/authorities/${licenceId}/suspend`, { reason: 'Unpaid fees' });
   await expect(page.getByRole('button', { name: 'Log today' })).toBeHidden();
