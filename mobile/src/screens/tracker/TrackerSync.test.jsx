@@ -33,7 +33,8 @@ test('Home says when the next report is due', async () => {
   await openHome({ tracker, symbol: 'RQ' });
 
   const dueTime = formatClockTime(toMs(tracker.lastPingAt) + 4 * MS_PER_HOUR);
-  const name = new RegExp(`Next manual report due by .*${dueTime}`);
+  // An accessible name has ordinary spaces in place of no-break ones.
+  const name = new RegExp(`Next manual report due by .*${dueTime.replace(/\s/, ' ')}`);
   expect(await screen.findByRole('button', { name })).toBeOnTheScreen();
 });
 
