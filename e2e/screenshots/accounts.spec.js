@@ -85,9 +85,7 @@ test.describe('tablet', () => {
     test.skip(textScale > 1, 'The tablet variant is captured once.');
     await logIn(seededAccounts.officer);
     await openAdminItem(page, 'People');
-    await page
-      .getByRole('button', { name: seededAccounts.fisherWithActiveOperation.email })
-      .click();
+    await page.getByRole('button', { name: /Ana Vukovic/ }).click();
     await expect(page.getByText('Primary licence ·')).toBeVisible();
     await captureScreen('people');
     await page.getByRole('button', { name: 'Back' }).click();

@@ -58,7 +58,7 @@ const SCREENS = [
   {
     name: 'licence',
     path: /\/officer\/authorities\//,
-    open: (page) => openFirstRow(page, 'Licences', /Ana Vukovic/),
+    open: (page) => openFirstRow(page, 'Licences', /Fisher licence/),
   },
   {
     name: 'receivers',

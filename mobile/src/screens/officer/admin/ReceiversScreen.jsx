@@ -7,15 +7,17 @@ import { ScreenFrame } from '../../../components/Screen';
 import { SearchBox } from '../../../components/SearchBox';
 import { StatusPill } from '../../../components/StatusPill';
 import { useReceiverSearch } from '../../../hooks/useAdminReads';
+import { useTheme } from '../../../theme';
 import { EmptyList } from '../shared/EmptyList';
 import { StaleDataBanner } from '../shared/StaleDataBanner';
 import { ReceiverSheet } from './forms/ReceiverSheet';
 
 function ReceiverRow({ receiver, onPress }) {
   const { t } = useTranslation();
+  const { isCompact } = useTheme();
   return (
     <ListRow
-      icon="storefront-outline"
+      icon={isCompact ? undefined : 'storefront-outline'}
       tone={receiver.isActive ? 'info' : 'neutral'}
       title={receiver.name}
       subtitle={`${receiver.buyerNumber} · ${receiver.email}`}

@@ -11,8 +11,8 @@ import { formatKg } from '../../../domain/numbers';
 import { sumLineWeights } from '../../../domain/submissions';
 import { formatClockTime, toBrisbaneDate, toMs } from '../../../domain/time';
 import { useNow } from '../../../hooks/useNow';
-import { useReference } from '../../../hooks/useReference';
 import { useTimeText } from '../../../hooks/useTimeText';
+import { useWeightListFormatter } from '../../../hooks/useWeightListFormatter';
 import { createThemedStyles } from '../../../theme';
 import { LandingPill } from '../shared/LandingPill';
 
@@ -35,7 +35,7 @@ function FactRow({ icon, color = 'text', title, text }) {
 
 function OnBoardRow({ onBoard: { source, lines } }) {
   const { t } = useTranslation();
-  const { getSpeciesName } = useReference();
+  const formatWeightList = useWeightListFormatter();
   if (lines.length === 0) {
     return (
       <FactRow
@@ -49,9 +49,7 @@ function OnBoardRow({ onBoard: { source, lines } }) {
     <FactRow
       icon="fish-outline"
       title={t(`arrivals.onBoard.${source}`, { weight: formatKg(sumLineWeights(lines)) })}
-      text={lines
-        .map((line) => `${getSpeciesName(line.species)} ${formatKg(line.weightKg)}`)
-        .join(' · ')}
+      text={formatWeightList(lines)}
     />
   );
 }

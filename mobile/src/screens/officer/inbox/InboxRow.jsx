@@ -16,11 +16,6 @@ import { useTheme } from '../../../theme';
 import { LandingPill } from '../shared/LandingPill';
 import { ReviewStatePill } from './ReviewStatePill';
 
-/** Keeps a line from breaking between a number and its unit. */
-function attachUnits(text) {
-  return text.replace(/(\d) (am|pm|kg)\b/g, '$1\u00a0$2');
-}
-
 function SelectionMark({ isSelected, isSelectable }) {
   return (
     <View style={styles.mark}>
@@ -88,7 +83,7 @@ export function InboxRow({ submission, selection, onOpen }) {
           </AppText>
         </SpacedRow>
         <AppText variant="secondary" color="textMuted">
-          {hasSummary ? `${sender} · ${attachUnits(summary)}` : sender}
+          {hasSummary ? `${sender} · ${summary}` : sender}
         </AppText>
         {(landingInMs > 0 || hasStatePill || flags.length > 0) && (
           <ChipRow style={styles.pills}>

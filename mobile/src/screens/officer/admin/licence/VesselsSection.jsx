@@ -14,7 +14,7 @@ function VesselRow({ vessel, onPress }) {
     <ListRow
       icon="boat-outline"
       title={vessel.name}
-      subtitle={`${vessel.mark} · ${tracker}`}
+      subtitle={`${vessel.mark}\n${tracker}`}
       onPress={onPress}
     >
       {vessel.isPrimary && (
