@@ -72,8 +72,8 @@ export function buildQuotaNoticeValues({ kind, operation, supersedesId }, nowMs)
   };
 }
 
-/** Returns the retained lines of `operation`, and of the boat's trip before it. */
-export function getRetainedWeights(operation, operations) {
+/** Returns the retained weights of `operation`, and of the boat's trip before it. */
+export function getRecentlyRetainedWeights(operation, operations) {
   const boatOperations = operations.filter(({ vesselId }) => vesselId === operation.vesselId);
   const previousOperation =
     boatOperations[boatOperations.findIndex(({ id }) => id === operation.id) + 1];

@@ -3,23 +3,20 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
 import { LandingPlaceField } from '../../components/form/LandingPlaceField';
 import { SwitchField } from '../../components/form/SwitchField';
-import { getRetainedWeights } from '../../domain/noticePrefill';
-import { formatKg } from '../../domain/numbers';
+import { getRecentlyRetainedWeights } from '../../domain/noticePrefill';
 import { useOperations } from '../../hooks/useOperations';
-import { useReference } from '../../hooks/useReference';
+import { useWeightListFormatter } from '../../hooks/useWeightListFormatter';
 import { NoticeLinesField, QuickTimeField, ReasonField } from './NoticeFields';
 
 /** Retained fish has already counted towards quota, and must not be weighed in again. */
 function RetainedBanners({ operation }) {
   const { t } = useTranslation();
-  const { getSpeciesName } = useReference();
+  const formatWeightList = useWeightListFormatter();
   const { operations } = useOperations();
   const describeWeights = (weights) =>
-    [...weights]
-      .map(([species, weightKg]) => `${getSpeciesName(species)} ${formatKg(weightKg)}`)
-      .join(', ');
+    formatWeightList([...weights].map(([species, weightKg]) => ({ species, weightKg })));
 
-  return Object.entries(getRetainedWeights(operation, operations))
+  return Object.entries(getRecentlyRetainedWeights(operation, operations))
     .filter(([, weights]) => weights.size > 0)
     .map(([trip, weights]) => (
       <Banner

@@ -7,8 +7,8 @@ import { ListRow, RowCard } from '../../../components/ListRow';
 import { Screen } from '../../../components/Screen';
 import { SectionTitle } from '../../../components/SectionTitle';
 import { useLicenceCounts } from '../../../hooks/useAdminReads';
-import { LivePill } from '../shared/LivePill';
-import { StaleDataBanner } from '../shared/StaleDataBanner';
+import { LivePill } from '../components/LivePill';
+import { StaleDataBanner } from '../components/StaleDataBanner';
 import { Columns } from './Columns';
 
 const REGISTER_LINKS = [

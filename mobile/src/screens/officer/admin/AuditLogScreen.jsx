@@ -12,8 +12,8 @@ import { listAuditSentences } from '../../../domain/admin/auditSentences';
 import { useAuditLog } from '../../../hooks/useAdminReads';
 import { useTimeText } from '../../../hooks/useTimeText';
 import { useTheme } from '../../../theme';
-import { EmptyList } from '../shared/EmptyList';
-import { StaleDataBanner } from '../shared/StaleDataBanner';
+import { EmptyList } from '../components/EmptyList';
+import { StaleDataBanner } from '../components/StaleDataBanner';
 
 /** By the first word of the action. The remaining actions concern accounts. */
 const SUBJECT_ICONS = {

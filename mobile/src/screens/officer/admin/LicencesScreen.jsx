@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { ItemList } from '../../../components/ItemList';
 import { SearchBox } from '../../../components/SearchBox';
 import { useLicence, useLicenceSearch } from '../../../hooks/useAdminReads';
-import { ChipGroup } from '../shared/ChipGroup';
-import { EmptyList } from '../shared/EmptyList';
-import { RegisterFrame } from '../shared/RegisterFrame';
-import { DetailPane, SplitView, SplitViewRow, useSplitView } from '../shared/SplitView';
-import { StaleDataBanner } from '../shared/StaleDataBanner';
+import { ChipGroup } from '../components/ChipGroup';
+import { EmptyList } from '../components/EmptyList';
+import { RegisterFrame } from '../components/RegisterFrame';
+import { DetailPane, SplitView, SplitViewRow, useSplitView } from '../components/SplitView';
+import { StaleDataBanner } from '../components/StaleDataBanner';
 import { LicenceDetails } from './licence/LicenceDetails';
 import { LicenceRow } from './LicenceRow';
 

@@ -8,8 +8,8 @@ import { SearchBox } from '../../../components/SearchBox';
 import { StatusPill } from '../../../components/StatusPill';
 import { useReceiverSearch } from '../../../hooks/useAdminReads';
 import { useTheme } from '../../../theme';
-import { EmptyList } from '../shared/EmptyList';
-import { StaleDataBanner } from '../shared/StaleDataBanner';
+import { EmptyList } from '../components/EmptyList';
+import { StaleDataBanner } from '../components/StaleDataBanner';
 import { ReceiverSheet } from './forms/ReceiverSheet';
 
 function ReceiverRow({ receiver, onPress }) {

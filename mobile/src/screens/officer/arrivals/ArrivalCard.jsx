@@ -14,7 +14,7 @@ import { useNow } from '../../../hooks/useNow';
 import { useTimeText } from '../../../hooks/useTimeText';
 import { useWeightListFormatter } from '../../../hooks/useWeightListFormatter';
 import { createThemedStyles } from '../../../theme';
-import { LandingPill } from '../shared/LandingPill';
+import { LandingPill } from '../components/LandingPill';
 
 function FactRow({ icon, color = 'text', title, text }) {
   const styles = useStyles();

@@ -6,8 +6,8 @@ import { ItemList } from '../../../components/ItemList';
 import { ScreenFrame } from '../../../components/Screen';
 import { useArrivals } from '../../../hooks/useArrivals';
 import { ReviewSplitView, useReviewSplitView } from '../inbox/ReviewSplitView';
-import { LivePill } from '../shared/LivePill';
-import { StaleDataBanner } from '../shared/StaleDataBanner';
+import { LivePill } from '../components/LivePill';
+import { StaleDataBanner } from '../components/StaleDataBanner';
 import { ArrivalCard } from './ArrivalCard';
 import { LandingPlaceFilter } from './LandingPlaceFilter';
 

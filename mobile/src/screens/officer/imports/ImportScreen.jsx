@@ -7,7 +7,7 @@ import { IconButton } from '../../../components/IconButton';
 import { Screen, ScreenFrame } from '../../../components/Screen';
 import { useErrorText } from '../../../hooks/useApi';
 import { useImport } from '../../../hooks/useImport';
-import { ChipGroup } from '../shared/ChipGroup';
+import { ChipGroup } from '../components/ChipGroup';
 import { ImportGuide } from './ImportGuide';
 import { ImportPreview } from './ImportPreview';
 

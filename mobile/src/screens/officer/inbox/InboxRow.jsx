@@ -13,7 +13,7 @@ import { formatClockTime, toBrisbaneDate, toMs } from '../../../domain/time';
 import { useNow } from '../../../hooks/useNow';
 import { useTimeText } from '../../../hooks/useTimeText';
 import { useTheme } from '../../../theme';
-import { LandingPill } from '../shared/LandingPill';
+import { LandingPill } from '../components/LandingPill';
 import { ReviewStatePill } from './ReviewStatePill';
 
 function SelectionMark({ isSelected, isSelectable }) {

@@ -14,9 +14,9 @@ import {
 } from '../../../domain/inbox';
 import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
 import { useInbox, useInboxCounts } from '../../../hooks/useInbox';
-import { LivePill } from '../shared/LivePill';
-import { SplitViewRow } from '../shared/SplitView';
-import { StaleDataBanner } from '../shared/StaleDataBanner';
+import { LivePill } from '../components/LivePill';
+import { SplitViewRow } from '../components/SplitView';
+import { StaleDataBanner } from '../components/StaleDataBanner';
 import { FilterBar } from './FilterBar';
 import { InboxCountTiles } from './InboxCountTiles';
 import { InboxRow } from './InboxRow';

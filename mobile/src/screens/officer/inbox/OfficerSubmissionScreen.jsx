@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { QueryBoundary } from '../../../components/QueryBoundary';
 import { Screen } from '../../../components/Screen';
 import { useOfficerSubmission } from '../../../hooks/useInbox';
-import { StaleDataBanner } from '../shared/StaleDataBanner';
+import { StaleDataBanner } from '../components/StaleDataBanner';
 import { ReviewActions } from './ReviewActions';
 import { SubmissionReview } from './SubmissionReview';
 

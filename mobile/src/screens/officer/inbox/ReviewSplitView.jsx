@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useOfficerSubmission } from '../../../hooks/useInbox';
-import { DetailPane, SplitView, useSplitView } from '../shared/SplitView';
+import { DetailPane, SplitView, useSplitView } from '../components/SplitView';
 import { ReviewActions } from './ReviewActions';
 import { SubmissionReview } from './SubmissionReview';
 

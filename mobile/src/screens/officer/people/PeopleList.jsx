@@ -7,10 +7,10 @@ import { SearchBox } from '../../../components/SearchBox';
 import { Touchable } from '../../../components/Touchable';
 import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
 import { usePeople } from '../../../hooks/usePeople';
-import { ChipGroup } from '../shared/ChipGroup';
-import { EmptyList } from '../shared/EmptyList';
-import { SplitViewRow } from '../shared/SplitView';
-import { StaleDataBanner } from '../shared/StaleDataBanner';
+import { ChipGroup } from '../components/ChipGroup';
+import { EmptyList } from '../components/EmptyList';
+import { SplitViewRow } from '../components/SplitView';
+import { StaleDataBanner } from '../components/StaleDataBanner';
 import { PersonSummary } from './PersonSummary';
 
 const ROLE_FILTERS = [undefined, 'fisher', 'officer'];

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { usePerson } from '../../../hooks/usePeople';
-import { RegisterFrame } from '../shared/RegisterFrame';
-import { DetailPane, SplitView, useSplitView } from '../shared/SplitView';
+import { RegisterFrame } from '../components/RegisterFrame';
+import { DetailPane, SplitView, useSplitView } from '../components/SplitView';
 import { PeopleList } from './PeopleList';
 import { PersonDetails } from './PersonDetails';
 

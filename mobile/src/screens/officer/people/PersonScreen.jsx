@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { QueryBoundary } from '../../../components/QueryBoundary';
 import { Screen } from '../../../components/Screen';
 import { usePerson } from '../../../hooks/usePeople';
-import { StaleDataBanner } from '../shared/StaleDataBanner';
+import { StaleDataBanner } from '../components/StaleDataBanner';
 import { PersonDetails } from './PersonDetails';
 
 export function PersonScreen({ route }) {

@@ -8,10 +8,10 @@ import { SearchBox } from '../../../components/SearchBox';
 import { BOARD_FILTERS, filterBoardItems } from '../../../domain/trackerBoard';
 import { useTimeText } from '../../../hooks/useTimeText';
 import { useTrackerBoard } from '../../../hooks/useTracker';
-import { EmptyList } from '../shared/EmptyList';
-import { LivePill } from '../shared/LivePill';
-import { SplitView, SplitViewRow, useSplitView } from '../shared/SplitView';
-import { StaleDataBanner } from '../shared/StaleDataBanner';
+import { EmptyList } from '../components/EmptyList';
+import { LivePill } from '../components/LivePill';
+import { SplitView, SplitViewRow, useSplitView } from '../components/SplitView';
+import { StaleDataBanner } from '../components/StaleDataBanner';
 import { VesselPane, VesselSheet } from './VesselDetails';
 import { VesselRow } from './VesselRow';
 

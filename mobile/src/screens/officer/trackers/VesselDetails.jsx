@@ -12,7 +12,7 @@ import { TrackerSummary } from '../../../components/tracker/TrackerSummary';
 import { useReference } from '../../../hooks/useReference';
 import { useTimeText } from '../../../hooks/useTimeText';
 import { useTracker } from '../../../hooks/useTracker';
-import { DetailPane } from '../shared/SplitView';
+import { DetailPane } from '../components/SplitView';
 
 function useVesselTracker({ vessel, trackerId }) {
   return useTracker({ ...vessel, trackerId }, { isPersisted: false });

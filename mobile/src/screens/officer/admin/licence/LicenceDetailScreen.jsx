@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { QueryBoundary } from '../../../../components/QueryBoundary';
 import { Screen } from '../../../../components/Screen';
 import { useLicence } from '../../../../hooks/useAdminReads';
-import { StaleDataBanner } from '../../shared/StaleDataBanner';
+import { StaleDataBanner } from '../../components/StaleDataBanner';
 import { LicenceDetails } from './LicenceDetails';
 
 export function LicenceDetailScreen({ route }) {
