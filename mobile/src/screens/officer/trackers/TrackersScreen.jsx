@@ -12,7 +12,7 @@ import { EmptyList } from '../components/EmptyList';
 import { LivePill } from '../components/LivePill';
 import { SplitView, SplitViewRow, useSplitView } from '../components/SplitView';
 import { StaleDataBanner } from '../components/StaleDataBanner';
-import { VesselPane, VesselSheet } from './VesselDetails';
+import { VesselPane, VesselDetailsSheet } from './VesselDetails';
 import { VesselRow } from './VesselRow';
 
 const FILTER_TONES = { overdue: 'danger', silent: 'warning', reporting: 'success' };
@@ -97,7 +97,7 @@ export function TrackersScreen() {
           }
         />
       </SplitView>
-      {sheetItem && <VesselSheet item={sheetItem} onClose={() => setSheetVesselId(null)} />}
+      {sheetItem && <VesselDetailsSheet item={sheetItem} onClose={() => setSheetVesselId(null)} />}
     </ScreenFrame>
   );
 }

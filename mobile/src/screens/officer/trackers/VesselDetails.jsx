@@ -63,7 +63,7 @@ function VesselReports({ tracker, onBeforeOpen }) {
   );
 }
 
-export function VesselSheet({ item, onClose }) {
+export function VesselDetailsSheet({ item, onClose }) {
   const { t } = useTranslation();
   const { query, ...trackerState } = useVesselTracker(item);
   return (
