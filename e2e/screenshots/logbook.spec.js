@@ -6,7 +6,7 @@ import { expect, test } from '../support/screenshots';
 test('catch log', async ({ page, createAccount, logIn, captureScreen }) => {
   await logIn(await createAccount('fisherWithActiveOperation'));
   await openCatchLog(page);
-  await expect(page.getByText('1 day to log')).toBeVisible();
+  await expect(page.getByText('1 day to log').last()).toBeVisible();
   await captureScreen('log');
   await tapButton(page, /Day 3/);
   await captureScreen('log-day');

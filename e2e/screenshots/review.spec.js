@@ -45,6 +45,7 @@ test('submission', async ({ page, captureScreen }) => {
 });
 
 test('acknowledged submission', async ({ page, captureScreen }) => {
+  await searchInbox(page, 'Northern Light');
   await getButton(page, /Acknowledged/).click();
   await expect(getButton(page, 'Next to review')).toBeVisible();
   await captureScreen('submission-acknowledged');

@@ -69,7 +69,7 @@ const styles = StyleSheet.create({
     gap: 12,
     paddingVertical: 12,
   },
-  text: { flex: 1 },
+  text: { flex: 1, gap: 2 },
   titleRow: { columnGap: 8 },
   title: { flexShrink: 1 },
   pills: { marginTop: 6 },
